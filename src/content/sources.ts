@@ -1,0 +1,12 @@
+import type { Translations } from '@/domain/language';
+
+import sources from '../../content/sources.json';
+
+export interface Source {
+  title: string;
+  publisher: string;
+  url: string | null;
+  titles: Translations;
+}
+
+export const SOURCES: readonly Source[] = sources;
