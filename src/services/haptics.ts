@@ -1,0 +1,6 @@
+import { notificationAsync, NotificationFeedbackType, selectionAsync } from 'expo-haptics';
+
+export function playHaptic(kind: 'selection' | 'success' | 'warning'): void {
+  if (kind === 'selection') void selectionAsync();
+  else void notificationAsync(kind === 'success' ? NotificationFeedbackType.Success : NotificationFeedbackType.Warning);
+}
