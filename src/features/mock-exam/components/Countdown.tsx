@@ -1,0 +1,60 @@
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { ChipContainer } from '@/components/Chip';
+import { Icon } from '@/components/Icon';
+import { calculateRemainingMs, type MockSession } from '@/domain/mock-session';
+import { useServices } from '@/hooks/use-services';
+import { usePalette } from '@/theme/ThemeProvider';
+
+/** Shorter than a second, so that timer drift never skips a displayed second. */
+const POLL_INTERVAL_MS = 250;
+const WARNING_SECONDS = 5 * 60;
+
+/** Holds the ticking state, so a tick re-renders this component alone. */
+export function Countdown({ session: { endsAt, lastObservedAt } }: { session: MockSession }) {
+  const { t } = useTranslation();
+  const { getCurrentTime } = useServices();
+  const { tones } = usePalette();
+  const [seconds, setSeconds] = useState(() =>
+    toSeconds(calculateRemainingMs({ endsAt, lastObservedAt }, getCurrentTime())),
+  );
+  const isEnding = seconds <= WARNING_SECONDS;
+  const tone = isEnding ? 'destructive' : 'plain';
+  const time = formatCountdown(seconds);
+
+  useEffect(() => {
+    const intervalId = setInterval(() => {
+      const currentSeconds = toSeconds(calculateRemainingMs({ endsAt, lastObservedAt }, getCurrentTime()));
+      setSeconds((previousSeconds) => Math.min(previousSeconds, currentSeconds));
+    }, POLL_INTERVAL_MS);
+    return () => clearInterval(intervalId);
+  }, [endsAt, lastObservedAt, getCurrentTime]);
+
+  useEffect(() => {
+    if (isEnding) AccessibilityInfo.announceForAccessibility(t('mock.lastMinutes'));
+  }, [isEnding, t]);
+
+  return (
+    <View role="timer" accessible aria-label={t(isEnding ? 'mock.littleTimeLeft' : 'mock.timeLeft', { time })}>
+      <ChipContainer backgroundColor={isEnding ? tones.destructive.fill : tones.muted.fill}>
+        <Icon name={isEnding ? 'timer-alert-outline' : 'timer-outline'} size={20} tone={tone} />
+        <AppText variant="strong" tone={tone} style={styles.digits}>
+          {time}
+        </AppText>
+      </ChipContainer>
+    </View>
+  );
+}
+
+function toSeconds(durationMs: number): number {
+  return Math.ceil(durationMs / 1000);
+}
+
+function formatCountdown(seconds: number): string {
+  return [Math.floor(seconds / 60), seconds % 60].map((part) => String(part).padStart(2, '0')).join(':');
+}
+
+const styles = StyleSheet.create({ digits: { fontVariant: ['tabular-nums'] } });
