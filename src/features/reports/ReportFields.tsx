@@ -1,0 +1,77 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { RaisedPressable } from '@/components/RaisedPressable';
+import { Column, Row } from '@/components/Stack';
+import { TextField } from '@/components/TextField';
+import { REPORT_CATEGORIES, type ReportCategory } from '@/domain/mistake-report';
+import { SPACING } from '@/theme/tokens';
+
+import { MAX_NOTE_LENGTH } from './report-note';
+
+export interface ReportDraft {
+  category: ReportCategory;
+  noteInput: string;
+}
+
+interface ReportFieldsProps {
+  draft: ReportDraft;
+  noteLength: number;
+  onChange(draft: ReportDraft): void;
+}
+
+export function ReportFields({ draft, noteLength, onChange }: ReportFieldsProps) {
+  const { t } = useTranslation();
+  const isTooLong = noteLength > MAX_NOTE_LENGTH;
+  const hintTone = isTooLong ? 'danger' : 'muted';
+  return (
+    <>
+      <Row role="radiogroup" wrap style={styles.categories}>
+        {REPORT_CATEGORIES.map((category) => {
+          const tone = category === draft.category ? 'success' : 'plain';
+          return (
+            <RaisedPressable
+              key={category}
+              role="radio"
+              aria-checked={category === draft.category}
+              tone={tone}
+              contentStyle={styles.category}
+              onPress={() => onChange({ ...draft, category })}
+            >
+              <AppText variant="label" tone={tone}>
+                {t(`reportCategories.${category}`)}
+              </AppText>
+            </RaisedPressable>
+          );
+        })}
+      </Row>
+      <Column gap="xs">
+        <TextField
+          multiline
+          label={t('report.noteLabel')}
+          placeholder={t('report.noteLabel')}
+          value={draft.noteInput}
+          isInvalid={isTooLong}
+          style={styles.note}
+          onChangeText={(noteInput) => onChange({ ...draft, noteInput })}
+        />
+        <Row style={styles.hint}>
+          <Column fill>
+            <AppText aria-live="polite" variant="caption" tone={hintTone}>
+              {isTooLong ? t('report.tooLong', { limit: MAX_NOTE_LENGTH }) : t('report.privacyHint')}
+            </AppText>
+          </Column>
+          <AppText variant="caption" tone={hintTone}>{`${noteLength}/${MAX_NOTE_LENGTH}`}</AppText>
+        </Row>
+      </Column>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  categories: { rowGap: SPACING.sm },
+  category: { justifyContent: 'center', paddingHorizontal: SPACING.md },
+  note: { height: 108, textAlignVertical: 'top' },
+  hint: { alignItems: 'flex-start' },
+});
