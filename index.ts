@@ -1,0 +1,6 @@
+import { registerRootComponent } from 'expo';
+
+import { createApp } from '@/create-app';
+import { createDeviceServices } from '@/services/device-services';
+
+registerRootComponent(createApp(createDeviceServices()));

@@ -1,0 +1,49 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { getLocales } from 'expo-localization';
+import { preventAutoHideAsync } from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import type { ComponentType } from 'react';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { AppRoot } from '@/AppRoot';
+import { matchLanguage } from '@/domain/language';
+import { getDocumentQueryKey } from '@/hooks/use-document';
+import { ServicesContext } from '@/hooks/use-services';
+import type { Services } from '@/services/types';
+import { createDocumentStore } from '@/storage/document-store';
+import { createEmptyDocuments } from '@/storage/documents';
+import { ThemeProvider } from '@/theme/ThemeProvider';
+
+export function createApp(services: Services): ComponentType {
+  void preventAutoHideAsync();
+  const deviceLanguage = matchLanguage(getLocales().map(({ languageCode }) => languageCode));
+  // The default networkMode would pause local reads and writes while the device is offline.
+  const queryClient = new QueryClient({
+    defaultOptions: {
+      queries: { networkMode: 'always', retry: false, gcTime: Infinity },
+      mutations: { networkMode: 'always' },
+    },
+  });
+  const store = createDocumentStore({
+    storage: AsyncStorage,
+    emptyDocuments: createEmptyDocuments(deviceLanguage),
+    onWrite: (name, data) => queryClient.setQueryData(getDocumentQueryKey(name), data),
+  });
+  const appServices = { ...services, store };
+
+  return function App() {
+    return (
+      <ServicesContext value={appServices}>
+        <QueryClientProvider client={queryClient}>
+          <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+            <ThemeProvider>
+              <StatusBar style="auto" />
+              <AppRoot deviceLanguage={deviceLanguage} />
+            </ThemeProvider>
+          </SafeAreaProvider>
+        </QueryClientProvider>
+      </ServicesContext>
+    );
+  };
+}
