@@ -1,0 +1,54 @@
+import type { MockSession } from '@/domain/mock-session';
+
+import type { Scenario } from './scenario';
+import { createScoredSession } from '../../dev/sample-progress';
+
+function createRunningSession(elapsedMinutes: number): MockSession {
+  const startedAt = Date.now() - elapsedMinutes * 60_000;
+  const session = createScoredSession(8, startedAt);
+  const answers = session.answers.map((answer, index) => (index < 11 ? answer : null));
+  return { ...session, state: 'running', answers, lastObservedAt: startedAt, score: 0, perChapter: {} };
+}
+
+export const MOCK_EXAM_SCENARIOS: Record<string, Scenario> = {
+  async 'running mock'(app, inspectState) {
+    const sample = app.createSample('mid-course');
+    await app.launchWith({ ...sample, mockSessions: [createRunningSession(18.5)] });
+    await inspectState('home-mock-running');
+    await app.openTab('MockStart');
+    await inspectState('mock-start-resume');
+    await app.tap(app.t('mock.resume'));
+    await app.answerMockQuestion(true);
+    await app.tap(app.t('mock.flag'), 'switch');
+    await inspectState('mock-run');
+    await app.tap(app.t('mock.allQuestions'));
+    await inspectState('mock-navigator');
+    await app.tap(app.t('mock.submit'));
+    await inspectState('mock-submit');
+    await app.tap(app.t('mock.keepGoing'));
+    await app.tap(app.t('common.close'));
+    await inspectState('mock-leave');
+
+    await app.launchWith({ ...sample, mockSessions: [createRunningSession(56)] });
+    await app.tap(app.t('mock.running'));
+    await inspectState('mock-last-minutes');
+
+    await app.launchWith({ ...sample, mockSessions: [createRunningSession(60)] });
+    await app.tap(app.t('mock.expiredBanner'));
+    await inspectState('mock-result-expired');
+  },
+
+  async 'mock results'(app, inspectState) {
+    await app.launchWith(app.createSample('mid-course'));
+    await app.openTab('MockStart');
+    await inspectState('mock-start');
+    await app.tap('23/30');
+    await inspectState('mock-result-pass');
+    await app.tap(app.t('common.back'));
+    await app.tap('19/30');
+    await inspectState('mock-result-fail');
+    await app.tap(app.t('result.reviewAnswers'));
+    await app.tap(app.t('answers.wrong'), 'radio');
+    await inspectState('mock-answers');
+  },
+};

@@ -1,0 +1,20 @@
+import { RUBY_VARIANTS, TEXT_VARIANTS } from '@/theme/typography';
+
+/** Returns CSS that enlarges each text variant as the system font scale does on a phone. Browsers have no such scale. */
+export function createFontScaleCss(fontScale: number): string {
+  const readings = Object.values(RUBY_VARIANTS).map(({ readingSize, maxScale }) => ({
+    fontSize: readingSize,
+    lineHeight: readingSize + 3,
+    maxScale,
+  }));
+  const rules = [...Object.values(TEXT_VARIANTS), ...Object.values(RUBY_VARIANTS), ...readings].map(
+    ({ fontSize, lineHeight, maxScale }) => {
+      const scale = Math.min(fontScale, maxScale);
+      const selector = `[style*="font-size: ${fontSize}px"][style*="line-height: ${lineHeight}px"]`;
+      return `${selector} { font-size: ${fontSize * scale}px !important; line-height: ${lineHeight * scale}px !important }`;
+    },
+  );
+  return [...rules, `input, textarea { font-size: ${TEXT_VARIANTS.body.fontSize * fontScale}px !important }`].join(
+    '\n',
+  );
+}
