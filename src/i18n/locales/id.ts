@@ -31,14 +31,14 @@ export const id: Messages = {
     sample:
       'Ini bukan soal ujian asli. Isi dan terjemahan ditulis oleh AI dan belum diperiksa penutur asli atau ahli keselamatan kerja. Sumber selain peraturan hanya dicek judul bagiannya. Di lapangan, ikuti arahan pengawas.',
     writtenOnlyTitle: 'Hanya ujian teori',
-    writtenOnly: 'Ujian juga punya bagian praktik. Persiapkan secara terpisah.',
+    writtenOnly: 'Ada juga ujian praktik. Persiapkan secara terpisah.',
   },
   home: {
     title: 'Hari ini',
     reviewsDue: 'perlu diulang',
     newToday: 'materi baru',
     startStudy: 'Mulai belajar hari ini',
-    nothingDue: 'Tidak ada yang perlu diulang. Mulai satu bab.',
+    nothingDue: 'Tidak ada yang perlu diulang. Pilih satu bab.',
     chapters: 'Bab',
     completed: '{{completed}} dari {{total}}',
     termsUnit: 'istilah',
@@ -106,7 +106,7 @@ export const id: Messages = {
     title: 'Simulasi ujian',
     questionsUnit: 'soal',
     minutesUnit: 'menit',
-    toPass: 'lulus ({{score}})',
+    toPass: 'minimal ({{score}})',
     rules: 'Hanya bahasa Jepang. Waktu tetap berjalan jika Anda keluar dari aplikasi.',
     running: 'Simulasi berjalan',
     resume: 'Lanjutkan',
@@ -214,7 +214,7 @@ export const id: Messages = {
     crashes:
       'Jika aplikasi error, detail error dan model ponsel dapat dikirim ke layanan Sentry, tanpa catatan atau data belajar Anda.',
     pronunciation: 'Pelafalan',
-    noSound: 'Tidak ada suara atau tombol suara?',
+    noSound: 'Tidak ada suara atau ikon speaker?',
     installVoice: 'Pasang suara bahasa Jepang di setelan text-to-speech ponsel.',
     silentMode: 'Matikan mode hening, lalu tambahkan suara bahasa Jepang di setelan aksesibilitas.',
     sources: 'Sumber',
@@ -253,7 +253,7 @@ export const id: Messages = {
     failed: 'Gagal dikirim.',
   },
   errors: {
-    saveFailed: 'Gagal menyimpan. Kosongkan sebagian ruang di ponsel, lalu coba lagi.',
+    saveFailed: 'Gagal menyimpan. Kosongkan sebagian memori ponsel, lalu coba lagi.',
     generic: 'Belum berhasil. Silakan coba lagi.',
     crashTitle: 'Terjadi kesalahan',
     crashMessage: 'Kemajuan Anda tersimpan.',
