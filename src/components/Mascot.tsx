@@ -1,3 +1,4 @@
+import { useWindowDimensions } from 'react-native';
 import Svg, { Circle, Ellipse, G, Path, Rect } from 'react-native-svg';
 
 import { MASCOT_COLORS as COLORS } from '@/theme/palette';
@@ -12,10 +13,14 @@ const FACE =
 const SPARKLES =
   'M20 32Q20 46 34 46Q20 46 20 60Q20 46 6 46Q20 46 20 32zM180 25Q180 36 191 36Q180 36 180 47Q180 36 169 36Q180 36 180 25zM166 7Q166 14 173 14Q166 14 166 21Q166 14 159 14Q166 14 166 7z';
 
+/** On a short screen the mascot leaves the room to the text. */
+const MAX_WINDOW_HEIGHT_RATIO = 0.18;
+
 export function Mascot({ pose, size }: { pose: MascotPose; size: number }) {
   const symbolColor = usePalette().tones.info.text;
+  const sideLength = Math.min(size, useWindowDimensions().height * MAX_WINDOW_HEIGHT_RATIO);
   return (
-    <Svg aria-hidden width={size} height={size} viewBox="0 0 200 200">
+    <Svg aria-hidden width={sideLength} height={sideLength} viewBox="0 0 200 200">
       <G fill="none" stroke={COLORS.outline} strokeWidth={5} strokeLinejoin="round" strokeLinecap="round">
         <Path d="M64 192c0-12 6-16 14-16s14 4 14 16zM108 192c0-12 6-16 14-16s14 4 14 16z" fill={COLORS.beak} />
         <Path d={pose === 'success' ? RAISED_WING : LOWERED_WING} fill={COLORS.wing} />

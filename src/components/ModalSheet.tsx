@@ -4,6 +4,7 @@ import { Animated, KeyboardAvoidingView, Modal, Pressable, StyleSheet } from 're
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useAnimatedTransition } from '@/hooks/use-animated-transition';
+import { useHasLargeText } from '@/hooks/use-has-large-text';
 import { useTapGuard } from '@/hooks/use-tap-guard';
 import { usePalette } from '@/theme/ThemeProvider';
 import { MAX_CONTENT_WIDTH, RADIUS, SPACING } from '@/theme/tokens';
@@ -27,6 +28,7 @@ interface ModalSheetProps extends PropsWithChildren {
 export function ModalSheet({ title, titleAccessory, footer, onClose, children }: ModalSheetProps) {
   const { t } = useTranslation();
   const palette = usePalette();
+  const hasLargeText = useHasLargeText();
   const runGuarded = useTapGuard();
   const marginTop = useSafeAreaInsets().top + SPACING.lg;
   const translateY = useAnimatedTransition(0, { initialValue: SLIDE_DISTANCE });
@@ -40,7 +42,7 @@ export function ModalSheet({ title, titleAccessory, footer, onClose, children }:
           style={[styles.sheet, { marginTop, backgroundColor: palette.surface, transform: [{ translateY }] }]}
         >
           <Row gap="xs" style={styles.header}>
-            <Row fill spaced wrap>
+            <Row fill spaced wrap={hasLargeText}>
               <AppText role="heading" variant="heading">
                 {title}
               </AppText>

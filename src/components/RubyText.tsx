@@ -1,9 +1,10 @@
 import { StyleSheet, Text, View } from 'react-native';
 
-import { getPlainText, parseRuby } from '@/content/ruby';
+import { getPlainText, parseRuby, type RubySegment } from '@/content/ruby';
 import type { AnnotatedText } from '@/domain/items';
 import type { Tone } from '@/theme/palette';
 import { usePalette } from '@/theme/ThemeProvider';
+import { SPACING } from '@/theme/tokens';
 import { FONT_FAMILIES, RUBY_VARIANTS, type RubyVariant } from '@/theme/typography';
 
 interface RubyTextProps {
@@ -27,28 +28,39 @@ export function RubyText({ text, variant, tone = 'plain', centered, showsReading
     lineHeight: readingSize + 3,
     opacity: showsReadings ? 1 : 0,
   };
+  const phrases = parseRuby(text);
+  const hasReadings = phrases.flat().some(({ reading }) => reading !== '');
   const rowStyle = [styles.row, centered && styles.centered];
+  const phraseStyle = [rowStyle, hasReadings && { minHeight: lineHeight + readingStyle.lineHeight }];
+
+  /** A reading wider than its base may extend half a character over an `adjacent` segment that has no reading. */
+  function getOverhang({ base, reading }: RubySegment, adjacent: RubySegment | undefined): number {
+    const excessWidth = Math.max(0, reading.length * readingSize - base.length * fontSize);
+    return adjacent?.reading ? 0 : Math.min(excessWidth, readingSize) / 2;
+  }
 
   return (
     <View accessible accessibilityLabel={getPlainText(text)} accessibilityLanguage="ja" style={rowStyle}>
-      {parseRuby(text).map((segments, phraseIndex) => (
-        <View key={phraseIndex} style={[rowStyle, { minHeight: lineHeight + readingStyle.lineHeight }]}>
-          {segments.map(({ base, reading }, segmentIndex) =>
-            reading ? (
-              <View key={segmentIndex} style={styles.segment}>
-                <Text maxFontSizeMultiplier={maxScale} style={readingStyle}>
-                  {reading}
-                </Text>
-                <Text maxFontSizeMultiplier={maxScale} style={baseStyle}>
-                  {base}
-                </Text>
-              </View>
-            ) : (
-              <Text key={segmentIndex} maxFontSizeMultiplier={maxScale} style={[styles.segment, baseStyle]}>
-                {base}
+      {phrases.map((segments, phraseIndex) => (
+        <View key={phraseIndex} style={phraseStyle}>
+          {segments.map((segment, index) => {
+            const base = (
+              <Text key={index} maxFontSizeMultiplier={maxScale} style={[styles.base, baseStyle]}>
+                {segment.base}
               </Text>
-            ),
-          )}
+            );
+            if (!segment.reading) return base;
+            const marginLeft = -getOverhang(segment, segments[index - 1] ?? phrases[phraseIndex - 1]?.at(-1));
+            const marginRight = -getOverhang(segment, segments[index + 1] ?? phrases[phraseIndex + 1]?.at(0));
+            return (
+              <View key={index} style={[styles.annotation, { marginLeft, marginRight }]}>
+                <Text maxFontSizeMultiplier={maxScale} style={readingStyle}>
+                  {segment.reading}
+                </Text>
+                {base}
+              </View>
+            );
+          })}
         </View>
       ))}
     </View>
@@ -56,7 +68,15 @@ export function RubyText({ text, variant, tone = 'plain', centered, showsReading
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-end', alignContent: 'flex-end', maxWidth: '100%' },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'flex-end',
+    alignContent: 'flex-end',
+    rowGap: SPACING.sm,
+    maxWidth: '100%',
+  },
   centered: { justifyContent: 'center' },
-  segment: { alignItems: 'center', maxWidth: '100%' },
+  annotation: { alignItems: 'center' },
+  base: { maxWidth: '100%' },
 });

@@ -24,7 +24,8 @@ export const TEXT_VARIANTS = {
   small: { weight: 'regular', fontSize: 14, lineHeight: 20, maxScale: 2 },
   caption: { weight: 'regular', fontSize: 13, lineHeight: 18, maxScale: 2 },
   /** For text in a fixed-size element, such as a chart axis or a badge. */
-  marker: { weight: 'bold', fontSize: 12, lineHeight: 16, maxScale: 1.3 },
+  marker: { weight: 'bold', fontSize: 13, lineHeight: 17, maxScale: 1.3 },
+  numeral: { weight: 'bold', fontSize: 16, lineHeight: 22, maxScale: 1.3 },
   tab: { weight: 'bold', fontSize: 11, lineHeight: 15, maxScale: 1 },
 } as const satisfies Record<string, TextMetrics>;
 
@@ -33,10 +34,10 @@ export type TextVariant = keyof typeof TEXT_VARIANTS;
 export const RUBY_VARIANTS = {
   headword: { weight: 'bold', fontSize: 48, lineHeight: 60, readingSize: 18, maxScale: 1.2 },
   longHeadword: { weight: 'bold', fontSize: 30, lineHeight: 40, readingSize: 13, maxScale: 1.3 },
-  statement: { weight: 'regular', fontSize: 22, lineHeight: 32, readingSize: 11, maxScale: 2 },
-  stem: { weight: 'regular', fontSize: 21, lineHeight: 29, readingSize: 11, maxScale: 2 },
+  statement: { weight: 'regular', fontSize: 22, lineHeight: 28, readingSize: 11, maxScale: 2 },
+  stem: { weight: 'regular', fontSize: 21, lineHeight: 26, readingSize: 11, maxScale: 2 },
   entry: { weight: 'bold', fontSize: 20, lineHeight: 26, readingSize: 11, maxScale: 2 },
-  choice: { weight: 'regular', fontSize: 19, lineHeight: 25, readingSize: 11, maxScale: 2 },
+  choice: { weight: 'regular', fontSize: 19, lineHeight: 24, readingSize: 11, maxScale: 2 },
 } as const satisfies Record<string, TextMetrics & { readingSize: number }>;
 
 export type RubyVariant = keyof typeof RUBY_VARIANTS;

@@ -83,6 +83,7 @@ function TermList({ terms, query }: { terms: readonly Term[]; query: string }) {
   return (
     <SectionList
       {...LIST_PROPS}
+      testID={`results-for-${query}`}
       keyboardDismissMode="on-drag"
       stickySectionHeadersEnabled={false}
       sections={filterSections(sections, (term) => matches.has(term))}

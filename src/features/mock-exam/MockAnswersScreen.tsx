@@ -8,7 +8,7 @@ import { Card } from '@/components/Card';
 import { Chip, ChipButton } from '@/components/Chip';
 import { EmptyState } from '@/components/EmptyState';
 import { LIST_PROPS, Screen } from '@/components/Screen';
-import { Column, Row } from '@/components/Stack';
+import { Row } from '@/components/Stack';
 import { TopBar } from '@/components/TopBar';
 import { MOCK_QUESTION_COUNT } from '@/domain/mock-session';
 import { AnswerReview } from '@/features/questions/AnswerReview';
@@ -38,9 +38,13 @@ export function MockAnswersScreen({ route }: StaticScreenProps<{ sessionId: stri
 
   return (
     <Screen padsBottomInset>
-      <TopBar title={t('answers.title')}>
-        <Column fill />
-        <FuriganaToggle {...furigana} />
+      <TopBar>
+        <Row fill spaced wrap>
+          <AppText role="heading" variant="heading">
+            {t('answers.title')}
+          </AppText>
+          <FuriganaToggle {...furigana} />
+        </Row>
       </TopBar>
       <FlatList
         {...LIST_PROPS}

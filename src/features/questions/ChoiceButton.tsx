@@ -102,7 +102,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     minHeight: 58,
     paddingHorizontal: SPACING.md,
-    paddingVertical: SPACING.xs,
+    paddingVertical: SPACING.sm,
   },
   text: { flex: 1, marginLeft: SPACING.md },
   tile: { alignItems: 'center', gap: SPACING.xs, paddingVertical: SPACING.lg },

@@ -60,10 +60,14 @@ export function ReportSheet({ itemId, onClose }: { itemId: string; onClose(): vo
       <ModalSheet
         {...sheetProps}
         onClose={onClose}
-        footer={<Button label={t('common.done')} onPress={() => runGuarded(onClose)} />}
+        footer={
+          <>
+            <ReportStatus report={storedReport} />
+            <Button label={t('common.done')} onPress={() => runGuarded(onClose)} />
+          </>
+        }
       >
         <EmptyState pose={hasFailed ? 'thinking' : 'success'} title={t('report.thanks')} />
-        <ReportStatus report={storedReport} />
       </ModalSheet>
     );
   }

@@ -10,7 +10,7 @@ import { getKanaText } from '@/content/ruby';
 import type { Term } from '@/domain/items';
 import { useServices } from '@/hooks/use-services';
 import { usePalette } from '@/theme/ThemeProvider';
-import { RADIUS } from '@/theme/tokens';
+import { RADIUS, TOUCH_TARGET_SIZE } from '@/theme/tokens';
 
 import { useHasJapaneseVoice } from './use-has-japanese-voice';
 
@@ -24,11 +24,11 @@ export function SpeakButton({ term }: { term: Term }) {
   const { mutate, isPending, isError } = useMutation({ mutationFn: () => speech.speak(getKanaText(term.text)) });
   const tone = isPending ? 'info' : 'muted';
 
-  useEffect(() => () => void speech.stop(), [speech]);
+  useEffect(() => () => void speech.stop(), [speech, term]);
 
   if (!hasJapaneseVoice) return null;
   return (
-    <Column centered gap="xs">
+    <Column gap="xs" style={styles.container}>
       <IconButton
         icon="volume-high"
         tone={tone}
@@ -37,7 +37,7 @@ export function SpeakButton({ term }: { term: Term }) {
         onPress={() => mutate()}
       />
       {isError && (
-        <AppText role="alert" variant="caption" tone="danger" centered>
+        <AppText role="alert" variant="caption" tone="danger">
           {t('study.speechFailed')}
         </AppText>
       )}
@@ -45,4 +45,7 @@ export function SpeakButton({ term }: { term: Term }) {
   );
 }
 
-const styles = StyleSheet.create({ button: { borderRadius: RADIUS.pill } });
+const styles = StyleSheet.create({
+  container: { flexShrink: 1, minWidth: TOUCH_TARGET_SIZE, alignItems: 'flex-end' },
+  button: { borderRadius: RADIUS.pill },
+});

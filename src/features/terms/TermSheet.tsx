@@ -8,9 +8,8 @@ import { TermDefinition, TermFooter, TermHeadword } from './TermParts';
 export function TermSheet({ term, onClose }: { term: Term; onClose(): void }) {
   const chapterTitle = useChapterTitle(term.chapterId);
   return (
-    <ModalSheet title={chapterTitle} onClose={onClose}>
+    <ModalSheet title={chapterTitle} titleAccessory={<SpeakButton term={term} />} onClose={onClose}>
       <TermHeadword term={term} />
-      <SpeakButton term={term} />
       <TermDefinition term={term} />
       <TermFooter term={term} />
     </ModalSheet>

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { ProgressRing } from '@/components/ProgressRing';
 import { RaisedPressable } from '@/components/RaisedPressable';
-import { Column, Row } from '@/components/Stack';
+import { Column } from '@/components/Stack';
 import { filterByChapter, ITEMS, QUESTIONS, TERMS } from '@/content/catalog';
 import { getPlainText } from '@/content/ruby';
 import type { Chapter, Item } from '@/domain/items';
@@ -13,6 +13,9 @@ import { calculateCompletion, type Completion } from '@/domain/statistics';
 import { useChapterTitle } from '@/hooks/use-chapter-title';
 import { useHasLargeText } from '@/hooks/use-has-large-text';
 import { RADIUS, SPACING } from '@/theme/tokens';
+
+/** Below this window width, a half-width tile has no room for the counts beside the ring. */
+const MIN_INLINE_COUNTS_WIDTH = 355;
 
 interface ChapterTileProps {
   chapter: Chapter;
@@ -24,6 +27,8 @@ export function ChapterTile({ chapter, completedIds }: ChapterTileProps) {
   const navigation = useNavigation();
   const title = useChapterTitle(chapter.id);
   const hasLargeText = useHasLargeText();
+  const { width, fontScale } = useWindowDimensions();
+  const areCountsInline = hasLargeText || width / fontScale >= MIN_INLINE_COUNTS_WIDTH;
   const getCompletion = (items: readonly Item[]): Completion =>
     calculateCompletion(filterByChapter(items, chapter.id), completedIds);
   const counts = [
@@ -40,11 +45,11 @@ export function ChapterTile({ chapter, completedIds }: ChapterTileProps) {
       contentStyle={styles.content}
       onPress={() => navigation.navigate('Chapter', { chapterId: chapter.id })}
     >
-      <Row spaced gap="xs">
-        <ProgressRing chapterId={chapter.id} completion={getCompletion(ITEMS)} size={50} />
-        <Column fill>
+      <Column gap="xs" style={areCountsInline && styles.inlineHeader}>
+        <ProgressRing chapterId={chapter.id} completion={getCompletion(ITEMS)} size={Math.min(52, width / 8)} />
+        <Column fill={areCountsInline}>
           {counts.map(({ completedCount, totalCount, unit }) => (
-            <AppText key={unit} variant="caption" tone="muted" style={styles.count}>
+            <AppText key={unit} variant="caption" tone="muted" style={areCountsInline && styles.inlineCount}>
               <AppText variant="caption" weight="bold">
                 {completedCount}
               </AppText>
@@ -52,7 +57,7 @@ export function ChapterTile({ chapter, completedIds }: ChapterTileProps) {
             </AppText>
           ))}
         </Column>
-      </Row>
+      </Column>
       <Column>
         <AppText variant="caption" tone="muted">
           {getPlainText(chapter.title)}
@@ -67,5 +72,6 @@ const styles = StyleSheet.create({
   halfWidth: { flexGrow: 1, width: '40%' },
   fullWidth: { width: '100%' },
   content: { padding: SPACING.md, gap: SPACING.sm },
-  count: { textAlign: 'right' },
+  inlineHeader: { flexDirection: 'row', alignItems: 'center', gap: 0 },
+  inlineCount: { textAlign: 'right' },
 });

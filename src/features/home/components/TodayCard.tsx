@@ -19,13 +19,17 @@ import { useHasLargeText } from '@/hooks/use-has-large-text';
 import { useStartRound } from '@/hooks/use-start-round';
 import { RADIUS, SPACING } from '@/theme/tokens';
 
-const MAX_MASCOT_SIZE = 112;
+const MIN_MASCOT_SIZE = 72;
+const MAX_MASCOT_SIZE = 108;
+/** The window width that the card's text and margins need; the mascot takes the rest. */
+const RESERVED_WIDTH = 280;
 
 export function TodayCard({ learner }: { learner: LearnerState }) {
   const { t } = useTranslation();
   const startRound = useStartRound();
   const hasLargeText = useHasLargeText();
-  const mascotSize = Math.min(MAX_MASCOT_SIZE, useWindowDimensions().width * 0.27);
+  const { width, fontScale } = useWindowDimensions();
+  const mascotSize = Math.max(MIN_MASCOT_SIZE, Math.min(MAX_MASCOT_SIZE, width - RESERVED_WIDTH * fontScale));
   const [isDateSheetOpen, setIsDateSheetOpen] = useState(false);
   const openDateSheet = () => setIsDateSheetOpen(true);
 
@@ -50,7 +54,7 @@ export function TodayCard({ learner }: { learner: LearnerState }) {
     if (isPlanComplete) return <Message title={t('plan.done')} detail={t('home.nothingDue')} />;
     if (!hasItems) return <Message title={t('home.nothingDue')} />;
     return (
-      <Row gap="lg" wrap={hasLargeText} style={styles.counts}>
+      <Row gap="xl" wrap={hasLargeText} style={styles.counts}>
         <Count value={dueCount} label={t('home.reviewsDue', { count: dueCount })} />
         {plan.status === 'active' && <Count value={newCount} label={t('home.newToday')} />}
       </Row>
@@ -60,18 +64,23 @@ export function TodayCard({ learner }: { learner: LearnerState }) {
   return (
     <>
       <Card tone="primary" style={styles.card}>
-        <Row gap="xs">
-          <Column fill style={styles.status}>
-            <ChipButton
-              icon={plan.status === 'unset' ? 'calendar-plus' : 'calendar-check'}
-              tone="primaryDark"
-              label={getPlanLabel(plan, t)}
-              onPress={openDateSheet}
-            />
-            {renderStatus()}
-          </Column>
-          {!hasLargeText && <Mascot pose={isExamDay || isPlanComplete ? 'success' : 'greeting'} size={mascotSize} />}
-        </Row>
+        <Column>
+          <ChipButton
+            icon={plan.status === 'unset' ? 'calendar-plus' : 'calendar-check'}
+            tone="primaryDark"
+            label={getPlanLabel(plan, t)}
+            style={styles.planChip}
+            onPress={openDateSheet}
+          />
+          <Row gap="xs">
+            <Column fill>{renderStatus()}</Column>
+            {!hasLargeText && (
+              <Column style={{ marginTop: MIN_MASCOT_SIZE - mascotSize }}>
+                <Mascot pose={isExamDay || isPlanComplete ? 'success' : 'greeting'} size={mascotSize} />
+              </Column>
+            )}
+          </Row>
+        </Column>
         {renderAction()}
       </Card>
       <PlanNotice plan={plan} dueCount={dueCount} onChangeDate={openDateSheet} />
@@ -114,7 +123,7 @@ function Message({ title, detail }: { title: string; detail?: string }) {
 
 const styles = StyleSheet.create({
   card: { borderRadius: RADIUS.sheet, paddingTop: SPACING.sm },
-  status: { alignItems: 'flex-start', alignSelf: 'flex-start' },
+  planChip: { alignSelf: 'flex-start' },
   counts: { alignItems: 'flex-start' },
   count: { flexShrink: 1 },
 });

@@ -14,7 +14,7 @@ import { ChapterScoreChart } from './ChapterScoreChart';
 import { Confetti } from './Confetti';
 import { ScoreCard } from './ScoreCard';
 
-export function MockResultView({ session }: { session: MockSession }) {
+export function MockResultView({ session, isNewResult }: { session: MockSession; isNewResult: boolean }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const startRound = useStartRound();
@@ -45,7 +45,7 @@ export function MockResultView({ session }: { session: MockSession }) {
           />
         </ScreenFooter>
       )}
-      {calculateOutcome(session.score).isPass && <Confetti />}
+      {isNewResult && calculateOutcome(session.score).isPass && <Confetti />}
     </Screen>
   );
 }

@@ -50,7 +50,7 @@ export function QuestionGrid({ entries, currentIndex, onSelect }: QuestionGridPr
                 contentStyle={styles.cellContent}
                 onPress={() => onSelect(entryIndex)}
               >
-                <AppText weight="bold" tone={tone}>
+                <AppText variant="numeral" tone={tone}>
                   {entry.questionIndex + 1}
                 </AppText>
                 <View style={styles.flag}>{entry.isFlagged && <Icon name="flag" size={15} tone="warning" />}</View>

@@ -8,7 +8,7 @@ import type { Term } from '@/domain/items';
 import { SpeakButton } from '@/features/terms/SpeakButton';
 import { TermDefinition, TermFooter, TermHeadword } from '@/features/terms/TermParts';
 import { useIsMotionReduced } from '@/theme/ThemeProvider';
-import { DURATION_MS, RADIUS } from '@/theme/tokens';
+import { DURATION_MS, RADIUS, TOUCH_TARGET_SIZE } from '@/theme/tokens';
 
 interface FlashcardProps {
   term: Term;
@@ -30,12 +30,12 @@ export function Flashcard({ term, isFlipped, onFlip }: FlashcardProps) {
         onPress={isFlipped ? undefined : onFlip}
       >
         <Card style={styles.card}>
-          <Row>
+          <Row spaced style={styles.header}>
             <ChapterChip chapterId={term.chapterId} />
+            <SpeakButton term={term} />
           </Row>
           <Column gap="lg" style={styles.content}>
             <TermHeadword term={term} />
-            <SpeakButton key={term.id} term={term} />
             {isFlipped && <TermDefinition term={term} />}
           </Column>
           {isFlipped && <TermFooter term={term} />}
@@ -62,5 +62,6 @@ function useFlipRotation(isFlipped: boolean): Animated.AnimatedInterpolation<str
 const styles = StyleSheet.create({
   grow: { flexGrow: 1 },
   card: { flexGrow: 1, borderRadius: RADIUS.sheet },
+  header: { minHeight: TOUCH_TARGET_SIZE },
   content: { flexGrow: 1, justifyContent: 'center' },
 });
