@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import { LANGUAGES } from '@/domain/language';
 
@@ -7,9 +7,9 @@ import { SAMPLE_NAMES } from './sample-progress';
 
 const launchOptionsSchema = z.object({
   sample: z.optional(z.enum(SAMPLE_NAMES)),
-  lang: z._default(z.enum(LANGUAGES), 'en'),
-  days: z._default(z.coerce.number(), 0),
-  notifications: z._default(z.enum(['granted', 'denied']), 'granted'),
+  lang: z.enum(LANGUAGES).default('en'),
+  days: z.coerce.number().default(0),
+  notifications: z.enum(['granted', 'denied']).default('granted'),
   server: z.optional(z.enum(SERVER_BEHAVIORS)),
   fontScale: z.optional(z.coerce.number()),
   api: z.optional(z.string()),

@@ -6,7 +6,6 @@ import { ErrorBoundary } from 'react-error-boundary';
 
 import { ICON_FONT_ASSET } from '@/components/Icon';
 import { Screen } from '@/components/Screen';
-import type { Language } from '@/domain/language';
 import { useMockDeadline } from '@/features/mock-exam/use-mock-deadline';
 import { OnboardingScreen } from '@/features/onboarding/OnboardingScreen';
 import { ErrorScreen } from '@/features/recovery/ErrorScreen';
@@ -17,11 +16,12 @@ import { createDocumentQuery } from '@/hooks/use-document';
 import { useServices } from '@/hooks/use-services';
 import { LanguageProvider } from '@/i18n/LanguageProvider';
 import { RootNavigator } from '@/navigation/RootNavigator';
+import { getDeviceLanguage } from '@/services/device-language';
 import { DOCUMENT_NAMES } from '@/storage/documents';
 import { TEXT_FONT_ASSETS } from '@/theme/font-assets';
 
 /** Keeps the splash screen visible until the fonts and stored documents are loaded, so no screen loads its own. */
-export function AppRoot({ deviceLanguage }: { deviceLanguage: Language }) {
+export function AppRoot() {
   const { store, crashReporter } = useServices();
   const [areFontsLoaded, fontError] = useFonts({ ...TEXT_FONT_ASSETS, ...ICON_FONT_ASSET });
   const { data: settings } = useQuery(createDocumentQuery(store, 'settings'));
@@ -50,7 +50,7 @@ export function AppRoot({ deviceLanguage }: { deviceLanguage: Language }) {
   }
 
   return (
-    <LanguageProvider language={settings?.lang ?? deviceLanguage}>
+    <LanguageProvider language={settings?.lang ?? getDeviceLanguage()}>
       <ErrorBoundary FallbackComponent={ErrorScreen} onError={(error) => crashReporter.captureException(error)}>
         {renderContent()}
       </ErrorBoundary>

@@ -1,15 +1,14 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
-import { getLocales } from 'expo-localization';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import type { ComponentType } from 'react';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { AppRoot } from '@/AppRoot';
-import { matchLanguage } from '@/domain/language';
 import { getDocumentQueryKey } from '@/hooks/use-document';
 import { ServicesContext } from '@/hooks/use-services';
+import { getDeviceLanguage } from '@/services/device-language';
 import type { Services } from '@/services/types';
 import { createDocumentStore } from '@/storage/document-store';
 import { createEmptyDocuments } from '@/storage/documents';
@@ -17,7 +16,6 @@ import { ThemeProvider } from '@/theme/ThemeProvider';
 
 export function createApp(services: Services): ComponentType {
   void preventAutoHideAsync();
-  const deviceLanguage = matchLanguage(getLocales().map(({ languageCode }) => languageCode));
   // The default networkMode would pause local reads and writes while the device is offline.
   const queryClient = new QueryClient({
     defaultOptions: {
@@ -27,7 +25,7 @@ export function createApp(services: Services): ComponentType {
   });
   const store = createDocumentStore({
     storage: AsyncStorage,
-    emptyDocuments: createEmptyDocuments(deviceLanguage),
+    getEmptyDocuments: () => createEmptyDocuments(getDeviceLanguage()),
     onWrite: (name, data) => queryClient.setQueryData(getDocumentQueryKey(name), data),
   });
   const appServices = { ...services, store };
@@ -39,7 +37,7 @@ export function createApp(services: Services): ComponentType {
           <SafeAreaProvider initialMetrics={initialWindowMetrics}>
             <ThemeProvider>
               <StatusBar style="auto" />
-              <AppRoot deviceLanguage={deviceLanguage} />
+              <AppRoot />
             </ThemeProvider>
           </SafeAreaProvider>
         </QueryClientProvider>

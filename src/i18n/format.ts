@@ -8,8 +8,15 @@ const DATE_FORMATS = {
   medium: { day: 'numeric', month: 'short', year: 'numeric' },
 } as const satisfies Record<string, Intl.DateTimeFormatOptions>;
 
+/** Constructing a formatter calls the operating system, which is too slow to repeat for every list row. */
+const dateFormatters: Record<string, Intl.DateTimeFormat> = {};
+
 export function formatDate(date: Date, format: keyof typeof DATE_FORMATS, language: Language): string {
-  return date.toLocaleDateString(LOCALE_TAGS[language], DATE_FORMATS[format]);
+  const formatter = (dateFormatters[`${language}:${format}`] ??= new Intl.DateTimeFormat(
+    LOCALE_TAGS[language],
+    DATE_FORMATS[format],
+  ));
+  return formatter.format(date);
 }
 
 /** Formats `value` with at most one fraction digit. */

@@ -20,12 +20,12 @@ export interface DocumentStore extends DocumentAccess {
 
 interface DocumentStoreOptions {
   storage: KeyValueStorage;
-  emptyDocuments: Documents;
+  getEmptyDocuments(): Documents;
   /** Called after each successful write. */
   onWrite(name: DocumentName, data: Documents[DocumentName]): void;
 }
 
-export function createDocumentStore({ storage, emptyDocuments, onWrite }: DocumentStoreOptions): DocumentStore {
+export function createDocumentStore({ storage, getEmptyDocuments, onWrite }: DocumentStoreOptions): DocumentStore {
   const cache: Partial<Documents> = {};
   let lastTask: Promise<unknown> = Promise.resolve();
 
@@ -37,7 +37,7 @@ export function createDocumentStore({ storage, emptyDocuments, onWrite }: Docume
 
   async function loadDocument<Name extends DocumentName>(name: Name): Promise<Documents[Name]> {
     const rawValue = await storage.getItem(getStorageKey(name));
-    const data = rawValue === null ? emptyDocuments[name] : parseDocument(name, rawValue);
+    const data = rawValue === null ? getEmptyDocuments()[name] : parseDocument(name, rawValue);
     cache[name] = data;
     return data;
   }
@@ -66,7 +66,7 @@ export function createDocumentStore({ storage, emptyDocuments, onWrite }: Docume
         const key = getStorageKey(name);
         const rawValue = await storage.getItem(key);
         if (rawValue !== null) await storage.setItem(`${key}.backup.${backupId}`, rawValue);
-        await writeDocument(name, emptyDocuments[name]);
+        await writeDocument(name, getEmptyDocuments()[name]);
       }),
   };
 }

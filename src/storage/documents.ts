@@ -1,4 +1,5 @@
-import * as z from 'zod/mini';
+// Metro cannot remove the locales and JSON Schema code of zod/v4, which would delay every launch.
+import { z } from 'zod/v3';
 
 import { LANGUAGES, type Language } from '@/domain/language';
 import { REPORT_CATEGORIES, type MistakeReport } from '@/domain/mistake-report';
@@ -22,30 +23,29 @@ export const DOCUMENT_NAMES: readonly DocumentName[] = ['settings', 'progress', 
 
 const SCHEMA_VERSION = 1;
 
-const count = z.int().check(z.nonnegative());
+const count = z.number().int().nonnegative();
 const timestamp = z.number();
-const localDate = z.iso.date();
-const hasMockLength = z.length(MOCK_QUESTION_COUNT);
+const localDate = z.string().regex(/^\d{4}-(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])$/);
 
-const SCHEMAS: { [Name in DocumentName]: z.ZodMiniType<Documents[Name]> } = {
+const SCHEMAS: { [Name in DocumentName]: z.ZodType<Documents[Name]> } = {
   settings: z.object({
     lang: z.enum(LANGUAGES),
     onboarded: z.boolean(),
     furiganaDefault: z.boolean(),
     reminderOn: z.boolean(),
     notificationsDenied: z.boolean(),
-    examDate: z.nullable(localDate),
+    examDate: z.nullable(z.string().date()),
     examDateSetAt: z.nullable(timestamp),
   }),
   progress: z.object({
     reviewStates: z.record(
       z.string(),
       z.object({
-        easiness: z.number().check(z.gte(MIN_EASINESS)),
+        easiness: z.number().min(MIN_EASINESS),
         intervalDays: count,
         repetitions: count,
         dueDate: localDate,
-        lastGrade: z.enum(GRADES),
+        lastGrade: z.nativeEnum(GRADES),
         firstSeenAt: timestamp,
         lastGradedAt: timestamp,
       }),
@@ -68,9 +68,9 @@ const SCHEMAS: { [Name in DocumentName]: z.ZodMiniType<Documents[Name]> } = {
       startedAt: timestamp,
       endsAt: timestamp,
       lastObservedAt: timestamp,
-      questionIds: z.array(z.string()).check(hasMockLength),
-      answers: z.array(z.nullable(z.number())).check(hasMockLength),
-      flags: z.array(z.boolean()).check(hasMockLength),
+      questionIds: z.array(z.string()).length(MOCK_QUESTION_COUNT),
+      answers: z.array(z.nullable(z.number())).length(MOCK_QUESTION_COUNT),
+      flags: z.array(z.boolean()).length(MOCK_QUESTION_COUNT),
       score: count,
       perChapter: z.record(z.string(), z.object({ correct: z.number(), total: z.number() })),
     }),

@@ -1,0 +1,7 @@
+import { getLocales } from 'expo-localization';
+
+import { matchLanguage, type Language } from '@/domain/language';
+
+export function getDeviceLanguage(): Language {
+  return matchLanguage(getLocales().map(({ languageCode }) => languageCode));
+}
