@@ -66,9 +66,7 @@ export const HOME_SCENARIOS: Record<string, Scenario> = {
     await inspectState('recovery-confirmation');
 
     await app.launchWith(app.createSample('mid-course'));
-    await app.page.evaluate(
-      'Date.prototype.toLocaleDateString = () => { throw new Error("Injected render failure"); }; 0',
-    );
+    await app.page.evaluate('Intl.DateTimeFormat = function () { throw new Error("Injected render failure"); }; 0');
     await app.openTab('Review');
     await app.expectText(app.t('errors.crashTitle'));
     await inspectState('error');

@@ -18,6 +18,7 @@ import {
 } from '@/storage/documents';
 
 import { createSampleDocuments, type SampleName } from '../../dev/sample-progress';
+import { createLabelPattern } from '../../tests/support/label-pattern';
 
 type Role = Parameters<Page['getByRole']>[0];
 type LaunchOptions = Record<string, string>;
@@ -65,10 +66,9 @@ export class AppPage {
     await this.launch(options);
   }
 
-  /** Finds the topmost control whose label is `label` or starts with `label` and a comma or a count. */
+  /** The last match is the topmost one, because a sheet follows its screen in the document. */
   findControl(label: string, role: Role = 'button'): Locator {
-    const name = new RegExp(`^${label.replace(/[.*+?^${}()|[\]\\]/g, '\\$&')}(,| \\(|$)`);
-    return this.page.getByRole(role, { name }).last();
+    return this.page.getByRole(role, { name: createLabelPattern(label) }).last();
   }
 
   async tapLocator(locator: Locator): Promise<void> {
