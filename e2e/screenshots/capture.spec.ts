@@ -5,20 +5,16 @@ import { test } from '@playwright/test';
 import { DURATION_MS } from '@/theme/tokens';
 
 import { SCENARIOS } from '../scenarios';
-import { createFontScaleCss } from './font-scale';
 import { AppPage } from '../support/app-page';
 import { ROOT_DIRECTORY } from '../support/base-config';
+import { emulateFontScale } from '../support/font-scale';
 
 for (const [scenarioName, runScenario] of Object.entries(SCENARIOS)) {
   test(`captures ${scenarioName}`, async ({ page }, { project }) => {
     const { language, fontScale } = project.metadata;
-    await page.addInitScript((css) => {
-      const styleSheet = new CSSStyleSheet();
-      styleSheet.replaceSync(css);
-      document.adoptedStyleSheets = [styleSheet];
-    }, createFontScaleCss(fontScale));
+    const app = new AppPage(page, language, await emulateFontScale(page, fontScale));
 
-    await runScenario(new AppPage(page, language, { fontScale }), async (stateName) => {
+    await runScenario(app, async (stateName) => {
       for (const colorScheme of ['dark', 'light']) {
         await page.emulateMedia({ colorScheme });
         await page.waitForTimeout(DURATION_MS.transition * 2);

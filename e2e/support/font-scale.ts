@@ -1,7 +1,9 @@
+import type { Page } from '@playwright/test';
+
 import { RUBY_VARIANTS, TEXT_VARIANTS } from '@/theme/typography';
 
 /** Returns CSS that enlarges each text variant as the system font scale does on a phone. Browsers have no such scale. */
-export function createFontScaleCss(fontScale: number): string {
+function createFontScaleCss(fontScale: number): string {
   const readings = Object.values(RUBY_VARIANTS).map(({ readingSize, maxScale }) => ({
     fontSize: readingSize,
     lineHeight: readingSize + 3,
@@ -17,4 +19,15 @@ export function createFontScaleCss(fontScale: number): string {
   return [...rules, `input, textarea { font-size: ${TEXT_VARIANTS.body.fontSize * fontScale}px !important }`].join(
     '\n',
   );
+}
+
+/** Enlarges the text of `page` and returns the launch option that selects the matching layouts. */
+export async function emulateFontScale(page: Page, fontScale: number): Promise<{ fontScale: string }> {
+  await page.addInitScript((css) => {
+    const styleSheet = new CSSStyleSheet();
+    styleSheet.replaceSync(css);
+    document.adoptedStyleSheets = [styleSheet];
+  }, createFontScaleCss(fontScale));
+
+  return { fontScale: String(fontScale) };
 }
