@@ -1,3 +1,4 @@
+import { addDays } from 'date-fns/addDays';
 import Constants from 'expo-constants';
 import { useEffect, useState, type ComponentType } from 'react';
 import { Dimensions, Linking } from 'react-native';
@@ -12,7 +13,6 @@ import { createSampleDocuments } from './sample-progress';
 import { seedStorage } from './seed-storage';
 
 const SERVER_PORT = 8080;
-const DAY_MS = 86_400_000;
 
 /** On a phone, `hostUri` is the development machine's address, where the Go server also listens. */
 function getLocalServerUrl(): string {
@@ -35,7 +35,7 @@ async function createDevApp(): Promise<ComponentType> {
     crashReporter: { captureException: console.error },
     network: deviceNetwork,
     speech: deviceSpeech,
-    getCurrentTime: () => Date.now() + options.days * DAY_MS,
+    getCurrentTime: () => addDays(Date.now(), options.days).getTime(),
     shareMessage: async (message) => console.info(`Share sheet: ${message}`),
   });
 }

@@ -5,7 +5,7 @@ import { createFakeReminders, type FakeReminders } from './fake-reminders';
 import { createFakeServer, type FakeServer } from './fake-server';
 import { FakeCalendar } from './FakeCalendar';
 
-export interface FakeServices extends Services {
+interface FakeServices extends Services {
   api: FakeServer;
   network: FakeNetwork;
   reminders: FakeReminders;

@@ -1,9 +1,11 @@
+import { millisecondsInDay } from 'date-fns/constants';
+
 import { ITEMS, QUESTIONS } from '@/content/catalog';
 import type { Item } from '@/domain/items';
 import type { Language } from '@/domain/language';
 import { addLocalDays, toLocalDate, type Timestamp } from '@/domain/local-date';
 import { createMockSession, type MockSession } from '@/domain/mock-session';
-import { appendAttempt, applyGrade, EMPTY_PROGRESS, type Progress } from '@/domain/progress';
+import { applyAnswer, applyGrade, EMPTY_PROGRESS, type Progress } from '@/domain/progress';
 import { GRADES } from '@/domain/sm2';
 import { drawQuestions } from '@/features/mock-exam/draw-questions';
 import { scoreSession } from '@/features/mock-exam/mock-scoring';
@@ -20,8 +22,6 @@ interface SampleProfile {
   mockScores: readonly number[];
   daysToExam: number | null;
 }
-
-const DAY_MS = 86_400_000;
 
 const PROFILES: Record<SampleName, SampleProfile> = {
   new: { studyDayCount: 0, newItemsPerDay: 0, mockScores: [], daysToExam: null },
@@ -41,12 +41,14 @@ export function createSampleDocuments(name: SampleName, language: Language, now:
   const { settings, reports } = createEmptyDocuments(language);
   const examSettings = profile.daysToExam !== null && {
     examDate: addLocalDays(toLocalDate(now), profile.daysToExam),
-    examDateSetAt: now - profile.studyDayCount * DAY_MS,
+    examDateSetAt: now - profile.studyDayCount * millisecondsInDay,
   };
   return {
     settings: { ...settings, ...examSettings, onboarded: true },
     progress: simulateStudy(profile, now),
-    mockSessions: profile.mockScores.map((score, index) => createScoredSession(score, now - (index + 1) * DAY_MS)),
+    mockSessions: profile.mockScores.map((score, index) =>
+      createScoredSession(score, now - (index + 1) * millisecondsInDay),
+    ),
     reports,
   };
 }
@@ -54,7 +56,7 @@ export function createSampleDocuments(name: SampleName, language: Language, now:
 function simulateStudy({ studyDayCount, newItemsPerDay }: SampleProfile, now: Timestamp): Progress {
   let progress = EMPTY_PROGRESS;
   for (let dayIndex = 0; dayIndex < studyDayCount; dayIndex += 1) {
-    const studiedAt = now - (studyDayCount - dayIndex) * DAY_MS;
+    const studiedAt = now - (studyDayCount - dayIndex) * millisecondsInDay;
     const date = toLocalDate(studiedAt);
     const { reviewStates } = progress;
     const items = ITEMS.slice(0, (dayIndex + 1) * newItemsPerDay).filter(
@@ -66,9 +68,8 @@ function simulateStudy({ studyDayCount, newItemsPerDay }: SampleProfile, now: Ti
 }
 
 export function studyItem(progress: Progress, item: Item, correct: boolean, answeredAt: Timestamp): Progress {
-  const graded = applyGrade(progress, item.id, correct ? GRADES.good : GRADES.again, answeredAt);
-  if (item.type === 'term') return graded;
-  return appendAttempt(graded, {
+  if (item.type === 'term') return applyGrade(progress, item.id, correct ? GRADES.good : GRADES.again, answeredAt);
+  return applyAnswer(progress, {
     id: createSampleUuid(answeredAt + ITEMS.indexOf(item)),
     itemId: item.id,
     correct,

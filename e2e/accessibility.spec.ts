@@ -28,14 +28,12 @@ for (const [scenarioName, runScenario] of Object.entries(SCENARIOS)) {
 
   test(`${scenarioName}: every control has a 48-point target`, async ({ page }) => {
     await runScenario(new AppPage(page, 'en'), async (stateName) => {
-      const controls = await page
-        .locator(CONTROL_SELECTOR)
-        .evaluateAll((nodes) =>
-          nodes.map((node) => ({
-            label: node.ariaLabel ?? node.textContent,
-            size: Math.min(node.offsetWidth, node.offsetHeight),
-          })),
-        );
+      const controls = await page.locator(CONTROL_SELECTOR).evaluateAll((nodes) =>
+        nodes.map((node) => ({
+          label: node.ariaLabel ?? node.textContent,
+          size: Math.min(node.offsetWidth, node.offsetHeight),
+        })),
+      );
       expect(controls, stateName).not.toEqual([]);
       expect
         .soft(

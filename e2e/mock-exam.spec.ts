@@ -1,5 +1,8 @@
 import { expect, test } from '@playwright/test';
 
+import { QUESTIONS } from '@/content/catalog';
+import { createMockSession } from '@/domain/mock-session';
+
 import { AppPage } from './support/app-page';
 import { blockExternalRequests } from './support/block-network';
 
@@ -8,30 +11,54 @@ test('a whole offline mock survives a reload and ends in mistakes practice', asy
   const app = new AppPage(page, 'en');
   await app.launchWith(app.createSample('new'));
   await app.openTab('MockStart');
-  await app.tap('Start');
+  await app.tapControl('Start');
 
   for (let questionNumber = 1; questionNumber <= 30; questionNumber += 1) {
     if (questionNumber === 16) {
       await page.reload();
-      await app.tap('Mock exam running');
+      await app.tapControl('Mock exam running');
     }
     await app.expectText(`Question ${questionNumber}/30`);
     if (questionNumber < 30) await app.answerMockQuestion(questionNumber <= 27);
-    await app.tap(questionNumber < 30 ? 'Next' : 'Finish');
+    await app.tapControl(questionNumber < 30 ? 'Next' : 'Finish');
   }
-  await app.tap('Submit');
-  await app.tap('Submit now');
+  await app.tapControl('Submit');
+  await app.tapControl('Submit now');
   await app.expectText('27/30');
 
-  await app.tap('Practise the 3 I missed');
+  await app.tapControl('Practise the 3 I missed');
   const practisedIds = [];
   while (practisedIds.length < 3) {
     practisedIds.push((await app.findDisplayedQuestion()).id);
     await app.answerQuestion(true);
-    await app.tap('Next');
+    await app.tapControl('Next');
   }
 
   const [{ questionIds }] = await app.readDocument('mockSessions');
   expect(practisedIds.toSorted()).toEqual(questionIds.slice(27).toSorted());
   expect(attemptedRequests).toEqual([]);
+});
+
+test('a double tap on a navigator cell does not select the choice behind the sheet', async ({ page }) => {
+  const app = new AppPage(page, 'en');
+  const questionIds = QUESTIONS.filter(({ type }) => type === 'tf')
+    .slice(0, 30)
+    .map(({ id }) => id);
+  await page.clock.install();
+  await app.launchWith({
+    ...app.createSample('new'),
+    mockSessions: [createMockSession('id', questionIds, Date.now())],
+  });
+  await app.tapControl('Mock exam running');
+  await app.tapControl('All questions');
+  const cell = app.findControl('26');
+  await cell.hover();
+  // With timers paused, a slow machine cannot extend the gap between the taps past the timeout.
+  await page.clock.pauseAt(Date.now() + 10_000);
+
+  await cell.click({ force: true, clickCount: 2, delay: 40 });
+  await page.clock.resume();
+
+  await app.expectText('Question 26/30');
+  expect((await app.readDocument('mockSessions'))[0].answers).toEqual(Array(30).fill(null));
 });

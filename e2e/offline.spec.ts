@@ -15,7 +15,7 @@ test('every screen works with no host reachable, and only a report upload is att
   }
   await app.launchWith(app.createSample('new'));
   await openReportSheet(app);
-  await app.tap('Send');
+  await app.tapControl('Send');
 
   await expect.poll(() => attemptedRequests).toEqual(['POST http://localhost:8080/reports']);
 });

@@ -10,9 +10,9 @@ test('a report written offline reaches PostgreSQL once after reconnecting', asyn
   await app.launchWith(app.createSample('new'), { api: reportServer.url });
   await context.setOffline(true);
   await openReportSheet(app);
-  await app.tap('Translation', 'radio');
+  await app.tapControl('Translation', 'radio');
   await page.getByRole('textbox').fill(note);
-  await app.tap('Send');
+  await app.tapControl('Send');
   await expect.poll(() => app.readDocument('reports')).toMatchObject([{ status: 'queued' }]);
 
   await context.setOffline(false);

@@ -8,12 +8,12 @@ test('what a newcomer studies offline is in Review the next day', async ({ page,
   const app = new AppPage(page, 'en');
   await app.launch();
   await context.setOffline(true);
-  for (const label of ['I understand', 'Start', 'Scaffolding', 'Flashcards']) await app.tap(label);
+  for (const label of ['I understand', 'Start', 'Scaffolding', 'Flashcards']) await app.tapControl(label);
   await app.gradeCard('good');
   await app.gradeCard('again');
   for (const mode of ['Quiz', '○× drill']) {
-    await app.tap('Close');
-    await app.tap(mode);
+    await app.tapControl('Close');
+    await app.tapControl(mode);
     await app.answerQuestion(false);
   }
 
@@ -34,7 +34,7 @@ test('due and exam dates keep their calendar day after a move from Jakarta to To
   await jakarta.page.clock.setSystemTime('2027-01-08T22:00:00+07:00');
   await jakarta.launchWith(jakarta.createSample('new'));
   for (const label of ['Set exam date', 'January 2027', '2027-01-29', 'Save date', 'Start today’s study'])
-    await jakarta.tap(label);
+    await jakarta.tapControl(label);
   await jakarta.gradeCard('good');
   await jakarta.expectText('2/10');
 

@@ -1,4 +1,5 @@
 import { expect, test } from '@playwright/test';
+import { millisecondsInDay } from 'date-fns/constants';
 
 import { getPlainText } from '@/content/ruby';
 
@@ -15,9 +16,9 @@ async function openDueItem(page, itemId, language = 'vi', fontScale = 1) {
   const app = new AppPage(page, language, await emulateFontScale(page, fontScale));
   await app.launchWith({
     ...app.createSample('new'),
-    progress: studyItems([itemId], { now: Date.now() - 86_400_000 }),
+    progress: studyItems([itemId], { now: Date.now() - millisecondsInDay }),
   });
-  await app.tap(app.t('home.startStudy'));
+  await app.tapControl(app.t('home.startStudy'));
   return app;
 }
 
@@ -59,7 +60,7 @@ test('a 60-character stem stays inside the screen', async ({ page }) => {
 test('the furigana toggle does not move the choices', async ({ page }) => {
   const app = await openDueItem(page, LONG_QUESTION_ID);
   const expectedBox = await page.getByTestId('choice').last().boundingBox();
-  await app.tap(app.t('settings.furigana'), 'switch');
+  await app.tapControl(app.t('settings.furigana'), 'switch');
 
   expect(await page.getByTestId('choice').last().boundingBox()).toEqual(expectedBox);
 });
@@ -76,7 +77,7 @@ test('the search input draws kanji in the bundled Japanese font', async ({ page 
 for (const language of ['vi', 'fil']) {
   test(`${language} at font scale 2 shows four whole grade labels`, async ({ page }) => {
     const app = await openDueItem(page, 'T-118', language, 2);
-    await app.tap(app.t('study.showAnswer'));
+    await app.tapControl(app.t('study.showAnswer'));
 
     for (const grade of ['again', 'hard', 'good', 'easy']) {
       const label = page.getByText(app.t(`grades.${grade}`), { exact: true });

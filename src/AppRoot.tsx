@@ -33,6 +33,10 @@ export function AppRoot() {
     if (isLoaded) void hideAsync();
   }, [isLoaded]);
 
+  useEffect(() => {
+    if (fontError) crashReporter.captureException(fontError);
+  }, [fontError, crashReporter]);
+
   if (!isLoaded) return <Screen />;
 
   function renderContent() {

@@ -1,11 +1,12 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { MutationCache, QueryCache, QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import type { ComponentType } from 'react';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { AppRoot } from '@/AppRoot';
+import { TouchBlockProvider } from '@/components/TouchBlockProvider';
 import { getDocumentQueryKey } from '@/hooks/use-document';
 import { ServicesContext } from '@/hooks/use-services';
 import { getDeviceLanguage } from '@/services/device-language';
@@ -16,8 +17,11 @@ import { ThemeProvider } from '@/theme/ThemeProvider';
 
 export function createApp(services: Services): ComponentType {
   void preventAutoHideAsync();
-  // The default networkMode would pause local reads and writes while the device is offline.
+  const onError = (error: Error) => services.crashReporter.captureException(error);
   const queryClient = new QueryClient({
+    queryCache: new QueryCache({ onError }),
+    mutationCache: new MutationCache({ onError }),
+    // The default networkMode would pause local reads and writes while the device is offline.
     defaultOptions: {
       queries: { networkMode: 'always', retry: false, gcTime: Infinity },
       mutations: { networkMode: 'always' },
@@ -37,7 +41,9 @@ export function createApp(services: Services): ComponentType {
           <SafeAreaProvider initialMetrics={initialWindowMetrics}>
             <ThemeProvider>
               <StatusBar style="auto" />
-              <AppRoot />
+              <TouchBlockProvider>
+                <AppRoot />
+              </TouchBlockProvider>
             </ThemeProvider>
           </SafeAreaProvider>
         </QueryClientProvider>

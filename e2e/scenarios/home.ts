@@ -10,9 +10,9 @@ export const HOME_SCENARIOS: Record<string, Scenario> = {
   async 'first run'(app, inspectState) {
     await app.launch();
     await inspectState('first-run-disclaimer');
-    await app.tap(app.t('onboarding.accept'));
+    await app.tapControl(app.t('onboarding.accept'));
     await inspectState('first-run-language');
-    await app.tap(app.t('common.start'));
+    await app.tapControl(app.t('common.start'));
     await app.expectText(app.t('home.nothingDue'));
     await inspectState('home-empty');
     await app.openTab('Review');
@@ -26,7 +26,7 @@ export const HOME_SCENARIOS: Record<string, Scenario> = {
   async 'exam plan'(app, inspectState) {
     await app.launchWith(app.createSample('mid-course'));
     await inspectState('home');
-    await app.tap(app.t('plan.daysToExam', { count: 18 }));
+    await app.tapControl(app.t('plan.daysToExam', { count: 18 }));
     await inspectState('exam-date');
     const calendarButtons = app.page.getByTestId('calendar').getByRole('button');
     await calendarButtons.first().click();
@@ -62,7 +62,7 @@ export const HOME_SCENARIOS: Record<string, Scenario> = {
     await app.writeStorage([[getStorageKey('progress'), '{"schemaVersion":']]);
     await app.launch();
     await inspectState('recovery');
-    await app.tap(app.t('recovery.startOver'));
+    await app.tapControl(app.t('recovery.startOver'));
     await inspectState('recovery-confirmation');
 
     await app.launchWith(app.createSample('mid-course'));

@@ -17,24 +17,24 @@ export const MOCK_EXAM_SCENARIOS: Record<string, Scenario> = {
     await inspectState('home-mock-running');
     await app.openTab('MockStart');
     await inspectState('mock-start-resume');
-    await app.tap(app.t('mock.resume'));
+    await app.tapControl(app.t('mock.resume'));
     await app.answerMockQuestion(true);
-    await app.tap(app.t('mock.flag'), 'switch');
+    await app.tapControl(app.t('mock.flag'), 'switch');
     await inspectState('mock-run');
-    await app.tap(app.t('mock.allQuestions'));
+    await app.tapControl(app.t('mock.allQuestions'));
     await inspectState('mock-navigator');
-    await app.tap(app.t('mock.submit'));
+    await app.tapControl(app.t('mock.submit'));
     await inspectState('mock-submit');
-    await app.tap(app.t('mock.keepGoing'));
-    await app.tap(app.t('common.close'));
+    await app.tapControl(app.t('mock.keepGoing'));
+    await app.tapControl(app.t('common.close'));
     await inspectState('mock-leave');
 
     await app.launchWith({ ...sample, mockSessions: [createRunningSession(56)] });
-    await app.tap(app.t('mock.running'));
+    await app.tapControl(app.t('mock.running'));
     await inspectState('mock-last-minutes');
 
     await app.launchWith({ ...sample, mockSessions: [createRunningSession(60)] });
-    await app.tap(app.t('mock.expiredBanner'));
+    await app.tapControl(app.t('mock.expiredBanner'));
     await inspectState('mock-result-expired');
   },
 
@@ -42,13 +42,13 @@ export const MOCK_EXAM_SCENARIOS: Record<string, Scenario> = {
     await app.launchWith(app.createSample('mid-course'));
     await app.openTab('MockStart');
     await inspectState('mock-start');
-    await app.tap('23/30');
+    await app.tapControl('23/30');
     await inspectState('mock-result-pass');
-    await app.tap(app.t('common.back'));
-    await app.tap('19/30');
+    await app.tapControl(app.t('common.back'));
+    await app.tapControl('19/30');
     await inspectState('mock-result-fail');
-    await app.tap(app.t('result.reviewAnswers'));
-    await app.tap(app.t('answers.wrong'), 'radio');
+    await app.tapControl(app.t('result.reviewAnswers'));
+    await app.tapControl(app.t('answers.wrong'), 'radio');
     await inspectState('mock-answers');
   },
 };

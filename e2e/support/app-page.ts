@@ -77,7 +77,7 @@ export class AppPage {
     await locator.click();
   }
 
-  async tap(label: string, role?: Role): Promise<void> {
+  async tapControl(label: string, role?: Role): Promise<void> {
     await this.tapLocator(this.findControl(label, role));
   }
 
@@ -90,8 +90,8 @@ export class AppPage {
   }
 
   async gradeCard(grade: 'again' | 'good'): Promise<void> {
-    await this.tap(this.t('study.showAnswer'));
-    await this.tap(this.t(`grades.${grade}`));
+    await this.tapControl(this.t('study.showAnswer'));
+    await this.tapControl(this.t(`grades.${grade}`));
   }
 
   async findDisplayedQuestion(): Promise<Question> {

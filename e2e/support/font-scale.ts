@@ -1,12 +1,12 @@
 import type { Page } from '@playwright/test';
 
-import { RUBY_VARIANTS, TEXT_VARIANTS } from '@/theme/typography';
+import { READING_LEADING, RUBY_VARIANTS, TEXT_VARIANTS } from '@/theme/typography';
 
 /** Returns CSS that enlarges each text variant as the system font scale does on a phone. Browsers have no such scale. */
 function createFontScaleCss(fontScale: number): string {
   const readings = Object.values(RUBY_VARIANTS).map(({ readingSize, maxScale }) => ({
     fontSize: readingSize,
-    lineHeight: readingSize + 3,
+    lineHeight: readingSize + READING_LEADING,
     maxScale,
   }));
   const rules = [...Object.values(TEXT_VARIANTS), ...Object.values(RUBY_VARIANTS), ...readings].map(

@@ -13,7 +13,6 @@ const FACE =
 const SPARKLES =
   'M20 32Q20 46 34 46Q20 46 20 60Q20 46 6 46Q20 46 20 32zM180 25Q180 36 191 36Q180 36 180 47Q180 36 169 36Q180 36 180 25zM166 7Q166 14 173 14Q166 14 166 21Q166 14 159 14Q166 14 166 7z';
 
-/** On a short screen the mascot leaves the room to the text. */
 const MAX_WINDOW_HEIGHT_RATIO = 0.18;
 
 export function Mascot({ pose, size }: { pose: MascotPose; size: number }) {

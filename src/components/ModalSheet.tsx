@@ -5,14 +5,17 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useAnimatedTransition } from '@/hooks/use-animated-transition';
 import { useHasLargeText } from '@/hooks/use-has-large-text';
+import { useIsScreenFocused } from '@/hooks/use-is-screen-focused';
 import { useTapGuard } from '@/hooks/use-tap-guard';
 import { usePalette } from '@/theme/ThemeProvider';
 import { MAX_CONTENT_WIDTH, RADIUS, SPACING } from '@/theme/tokens';
 
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
-import { ScreenBody, ScreenFooter } from './Screen';
+import { ScreenFooter } from './Screen';
+import { SheetBody } from './SheetBody';
 import { Row } from './Stack';
+import { useBlockTouchesOnUnmount } from './TouchBlockProvider';
 
 const SLIDE_DISTANCE = 160;
 
@@ -24,7 +27,7 @@ interface ModalSheetProps extends PropsWithChildren {
   onClose(): void;
 }
 
-/** A bottom sheet that is open while mounted. */
+/** A bottom sheet that is open while it is mounted and its screen is focused. */
 export function ModalSheet({ title, titleAccessory, footer, onClose, children }: ModalSheetProps) {
   const { t } = useTranslation();
   const palette = usePalette();
@@ -32,9 +35,18 @@ export function ModalSheet({ title, titleAccessory, footer, onClose, children }:
   const runGuarded = useTapGuard();
   const marginTop = useSafeAreaInsets().top + SPACING.lg;
   const translateY = useAnimatedTransition(0, { initialValue: SLIDE_DISTANCE });
+  const isScreenFocused = useIsScreenFocused();
+  useBlockTouchesOnUnmount();
 
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
+    <Modal
+      visible={isScreenFocused}
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={onClose}
+    >
       <KeyboardAvoidingView behavior="padding" style={[styles.container, { backgroundColor: palette.scrim }]}>
         <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={() => runGuarded(onClose)} />
         <Animated.View
@@ -50,7 +62,7 @@ export function ModalSheet({ title, titleAccessory, footer, onClose, children }:
             </Row>
             <IconButton icon="close" label={t('common.close')} onPress={onClose} />
           </Row>
-          <ScreenBody contentContainerStyle={styles.body}>{children}</ScreenBody>
+          <SheetBody>{children}</SheetBody>
           <ScreenFooter>{footer}</ScreenFooter>
         </Animated.View>
       </KeyboardAvoidingView>
@@ -68,5 +80,4 @@ const styles = StyleSheet.create({
     borderTopRightRadius: RADIUS.sheet,
   },
   header: { paddingLeft: SPACING.lg, paddingRight: SPACING.xs, paddingTop: SPACING.md, paddingBottom: SPACING.xs },
-  body: { paddingBottom: SPACING.xs },
 });

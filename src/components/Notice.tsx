@@ -2,6 +2,7 @@ import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { useAnnouncement } from '@/hooks/use-announcement';
 import type { Tone } from '@/theme/palette';
 import { usePalette } from '@/theme/ThemeProvider';
 import { RADIUS, SPACING } from '@/theme/tokens';
@@ -14,16 +15,19 @@ interface NoticeProps extends PropsWithChildren {
   tone: Tone;
   icon?: IconName;
   message: string;
+  /** Suppresses the screen reader announcement, for a notice in a list. */
+  isSilent?: boolean;
 }
 
 /** An inline message. `children` are its actions. */
-export function Notice({ tone, icon = 'alert-circle-outline', message, children }: NoticeProps) {
+export function Notice({ tone, icon = 'alert-circle-outline', message, isSilent, children }: NoticeProps) {
   const backgroundColor = usePalette().tones[tone].fill;
+  useAnnouncement(isSilent ? null : message);
   return (
     <Row style={[styles.notice, { backgroundColor }]}>
       <Icon name={icon} size={20} tone={tone} />
       <Column fill>
-        <AppText role="alert" aria-live="polite" variant="label" tone={tone}>
+        <AppText role="alert" variant="label" tone={tone}>
           {message}
         </AppText>
         {children && (

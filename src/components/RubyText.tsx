@@ -5,7 +5,7 @@ import type { AnnotatedText } from '@/domain/items';
 import type { Tone } from '@/theme/palette';
 import { usePalette } from '@/theme/ThemeProvider';
 import { SPACING } from '@/theme/tokens';
-import { FONT_FAMILIES, RUBY_VARIANTS, type RubyVariant } from '@/theme/typography';
+import { FONT_FAMILIES, READING_LEADING, RUBY_VARIANTS, type RubyVariant } from '@/theme/typography';
 
 interface RubyTextProps {
   text: AnnotatedText;
@@ -25,7 +25,7 @@ export function RubyText({ text, variant, tone = 'plain', centered, showsReading
     color: tones.muted.text,
     fontFamily: FONT_FAMILIES.japanese.regular,
     fontSize: readingSize,
-    lineHeight: readingSize + 3,
+    lineHeight: readingSize + READING_LEADING,
     opacity: showsReadings ? 1 : 0,
   };
   const phrases = parseRuby(text);

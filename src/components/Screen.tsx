@@ -50,8 +50,8 @@ const styles = StyleSheet.create({
   footer: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.sm, gap: SPACING.sm },
 });
 
-/** Props for every scrolling container. An ancestor without `handled` swallows the first tap in a nested sheet. */
-export const SCROLL_PROPS = {
+/** Props for every scrolling container. An ancestor without `handled` consumes the first tap in a nested sheet. */
+const SCROLL_PROPS = {
   tabIndex: 0,
   keyboardShouldPersistTaps: 'handled',
   contentContainerStyle: styles.content,

@@ -5,7 +5,6 @@ import sources from '../../content/sources.json';
 export interface Source {
   title: string;
   publisher: string;
-  url: string | null;
   titles: Translations;
 }
 

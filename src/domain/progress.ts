@@ -1,9 +1,9 @@
 import type { Item } from './items';
 import { toLocalDate, type LocalDate, type Timestamp } from './local-date';
-import { calculateNextSchedule, createSchedule, type Grade, type Schedule } from './sm2';
+import { calculateNextSchedule, createSchedule, GRADES, type Grade, type Schedule } from './sm2';
 
 /** Exists from an item's first grade, so an item is seen and learned exactly when it has one. */
-export interface ReviewState extends Schedule {
+interface ReviewState extends Schedule {
   readonly lastGrade: Grade;
   readonly firstSeenAt: Timestamp;
   readonly lastGradedAt: Timestamp;
@@ -49,6 +49,12 @@ export function applyGrade(progress: Progress, itemId: string, grade: Grade, now
     lastGradedAt: now,
   };
   return adjustStudyDay({ ...progress, reviewStates: { ...progress.reviewStates, [itemId]: reviewState } }, today, 1);
+}
+
+/** Records `attempt` and grades its question: Good if correct, otherwise Again. */
+export function applyAnswer(progress: Progress, attempt: Attempt): Progress {
+  const grade = attempt.correct ? GRADES.good : GRADES.again;
+  return appendAttempt(applyGrade(progress, attempt.itemId, grade, attempt.answeredAt), attempt);
 }
 
 export function revertGrade(progress: Progress, { itemId, previousState, gradedOn }: GradeSnapshot): Progress {

@@ -2,7 +2,7 @@ import { useEffect, useRef } from 'react';
 
 export const DOUBLE_TAP_TIMEOUT_MS = 300;
 
-export type GuardedRunner = (action: () => unknown) => void;
+type GuardedRunner = (action: () => unknown) => void;
 
 /**
  * Returns a function that runs `action`, unless another is pending or ended within `DOUBLE_TAP_TIMEOUT_MS`. Mounting

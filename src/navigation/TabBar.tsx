@@ -1,6 +1,6 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { FlatPressable } from '@/components/FlatPressable';
@@ -11,6 +11,9 @@ import { usePalette } from '@/theme/ThemeProvider';
 import { BORDER_WIDTH, MAX_CONTENT_WIDTH, RADIUS, SPACING } from '@/theme/tokens';
 
 import type { TabRoutes } from './routes';
+
+/** iOS has no accessibility trait for the tab role. */
+export const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 const TAB_ICONS: Record<keyof TabRoutes, IconName> = {
   Home: 'home',
@@ -37,7 +40,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
           return (
             <FlatPressable
               key={route.key}
-              role="tab"
+              role={TAB_ROLE}
               aria-selected={isSelected}
               aria-label={hasBadge ? `${label}, ${t('settings.failedReports', { count: failedReportCount })}` : label}
               style={styles.tab}

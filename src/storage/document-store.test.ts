@@ -39,3 +39,10 @@ test('concurrent updates apply in order', async () => {
 
   expect(getIds(await openStore(storage).read('reports'))).toEqual(['a', 'b', 'c']);
 });
+
+test('a value that the platform cannot read can still be cleared', async () => {
+  const store = openStore({ ...createMemoryStorage(), getItem: () => Promise.reject(new Error('Unreadable file')) });
+  await store.backUpAndClear('reports', 7);
+
+  expect(await store.read('reports')).toEqual([]);
+});

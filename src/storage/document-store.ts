@@ -64,7 +64,8 @@ export function createDocumentStore({ storage, getEmptyDocuments, onWrite }: Doc
     backUpAndClear: (name, backupId) =>
       runExclusive(async () => {
         const key = getStorageKey(name);
-        const rawValue = await storage.getItem(key);
+        // A value that the platform cannot read cannot be copied, and must not prevent starting over.
+        const rawValue = await storage.getItem(key).catch(() => null);
         if (rawValue !== null) await storage.setItem(`${key}.backup.${backupId}`, rawValue);
         await writeDocument(name, getEmptyDocuments()[name]);
       }),

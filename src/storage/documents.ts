@@ -23,9 +23,9 @@ export const DOCUMENT_NAMES: readonly DocumentName[] = ['settings', 'progress', 
 
 const SCHEMA_VERSION = 1;
 
-const count = z.number().int().nonnegative();
-const timestamp = z.number();
-const localDate = z.string().regex(/^\d{4}-(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])$/);
+const countSchema = z.number().int().nonnegative();
+const timestampSchema = z.number();
+const localDateSchema = z.string().regex(/^\d{4}-(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])$/);
 
 const SCHEMAS: { [Name in DocumentName]: z.ZodType<Documents[Name]> } = {
   settings: z.object({
@@ -35,19 +35,19 @@ const SCHEMAS: { [Name in DocumentName]: z.ZodType<Documents[Name]> } = {
     reminderOn: z.boolean(),
     notificationsDenied: z.boolean(),
     examDate: z.nullable(z.string().date()),
-    examDateSetAt: z.nullable(timestamp),
+    examDateSetAt: z.nullable(timestampSchema),
   }),
   progress: z.object({
     reviewStates: z.record(
       z.string(),
       z.object({
         easiness: z.number().min(MIN_EASINESS),
-        intervalDays: count,
-        repetitions: count,
-        dueDate: localDate,
+        intervalDays: countSchema,
+        repetitions: countSchema,
+        dueDate: localDateSchema,
         lastGrade: z.nativeEnum(GRADES),
-        firstSeenAt: timestamp,
-        lastGradedAt: timestamp,
+        firstSeenAt: timestampSchema,
+        lastGradedAt: timestampSchema,
       }),
     ),
     attempts: z.array(
@@ -55,23 +55,23 @@ const SCHEMAS: { [Name in DocumentName]: z.ZodType<Documents[Name]> } = {
         id: z.string(),
         itemId: z.string(),
         correct: z.boolean(),
-        answeredAt: timestamp,
+        answeredAt: timestampSchema,
         mode: z.enum(['quiz', 'review', 'mock']),
       }),
     ),
-    studyDays: z.record(localDate, count),
+    studyDays: z.record(localDateSchema, countSchema),
   }),
   mockSessions: z.array(
     z.object({
       id: z.string(),
       state: z.enum(['running', 'submitted', 'expired']),
-      startedAt: timestamp,
-      endsAt: timestamp,
-      lastObservedAt: timestamp,
+      startedAt: timestampSchema,
+      endsAt: timestampSchema,
+      lastObservedAt: timestampSchema,
       questionIds: z.array(z.string()).length(MOCK_QUESTION_COUNT),
       answers: z.array(z.nullable(z.number())).length(MOCK_QUESTION_COUNT),
       flags: z.array(z.boolean()).length(MOCK_QUESTION_COUNT),
-      score: count,
+      score: countSchema,
       perChapter: z.record(z.string(), z.object({ correct: z.number(), total: z.number() })),
     }),
   ),
@@ -83,9 +83,9 @@ const SCHEMAS: { [Name in DocumentName]: z.ZodType<Documents[Name]> } = {
       note: z.string(),
       lang: z.enum(LANGUAGES),
       appVersion: z.string(),
-      createdAt: timestamp,
+      createdAt: timestampSchema,
       status: z.enum(['queued', 'sent', 'failed']),
-      failedAttemptCount: count,
+      failedAttemptCount: countSchema,
     }),
   ),
 };

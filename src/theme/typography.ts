@@ -31,6 +31,9 @@ export const TEXT_VARIANTS = {
 
 export type TextVariant = keyof typeof TEXT_VARIANTS;
 
+/** A reading's line height is its font size plus this. */
+export const READING_LEADING = 3;
+
 export const RUBY_VARIANTS = {
   headword: { weight: 'bold', fontSize: 48, lineHeight: 60, readingSize: 18, maxScale: 1.2 },
   longHeadword: { weight: 'bold', fontSize: 30, lineHeight: 40, readingSize: 13, maxScale: 1.3 },

@@ -1,16 +1,16 @@
 import { onlineManager } from '@tanstack/react-query';
 import { screen } from '@testing-library/react-native';
 
-import { launchApp, services, tap, tapRole } from '../support/app-driver';
+import { launchApp, services, tapButtons, tapRole } from '../support/app-driver';
 
 beforeEach(async () => {
   jest.spyOn(globalThis, 'fetch').mockRejectedValue(new TypeError('Network request failed'));
   onlineManager.setOnline(false);
   services.network.setOnline(false);
   await launchApp();
-  await tap('I understand');
+  await tapButtons('I understand');
   await tapRole('radio', 'Bahasa Indonesia');
-  await tap('Mulai');
+  await tapButtons('Mulai');
 });
 
 test('a fresh offline install shows 9 chapters with no progress, in Indonesian', () => {
@@ -18,7 +18,7 @@ test('a fresh offline install shows 9 chapters with no progress, in Indonesian',
 });
 
 test('flashcards open offline without a request', async () => {
-  await tap('Perancah', 'Kartu istilah');
+  await tapButtons('Perancah', 'Kartu istilah');
 
   expect(screen.getByText('ashiba')).toBeOnTheScreen();
   expect(fetch).not.toHaveBeenCalled();

@@ -1,12 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
-import { launchOnboardedApp, tap, tapElement } from '../support/app-driver';
+import { launchOnboardedApp, tapButtons, tapElement } from '../support/app-driver';
 import { getItem } from '../support/fixtures';
 
 test('a flipped chapter 3 card shows furigana, romaji, the English meaning and the source', async () => {
   const { source } = getItem('T-026');
   await launchOnboardedApp();
-  await tap('Scaffolding', 'Flashcards');
+  await tapButtons('Scaffolding', 'Flashcards');
 
   await tapElement(screen.getByTestId('flashcard'));
 

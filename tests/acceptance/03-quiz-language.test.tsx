@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { getPlainText } from '@/content/ruby';
 
-import { launchOnboardedApp, tap } from '../support/app-driver';
+import { launchOnboardedApp, tapButtons } from '../support/app-driver';
 import { getItem } from '../support/fixtures';
 import { answerQuestion, getLabels } from '../support/study-steps';
 
@@ -10,7 +10,7 @@ const question = getItem('Q-038');
 
 beforeEach(async () => {
   await launchOnboardedApp({ settings: { lang: 'vi' } });
-  await tap('Giàn giáo', 'Trắc nghiệm');
+  await tapButtons('Giàn giáo', 'Trắc nghiệm');
 });
 
 test('an unanswered question is Japanese only, for a screen reader too', () => {

@@ -1,13 +1,13 @@
 import { screen } from '@testing-library/react-native';
 
-import { launchOnboardedApp, relaunchApp, tap, tapRole } from '../support/app-driver';
+import { launchOnboardedApp, openTab, relaunchApp, tapButtons } from '../support/app-driver';
 import { getTimestamp, studyItems, TOMORROW } from '../support/fixtures';
 import { gradeCards, readReviewState } from '../support/study-steps';
 
 beforeEach(async () => {
   await launchOnboardedApp({ progress: studyItems(['T-031']) });
-  await tapRole('tab', 'Review');
-  await tap('Start review');
+  await openTab('Review');
+  await tapButtons('Start review');
   await gradeCards('Again');
 });
 
@@ -17,7 +17,7 @@ test('Again on a due item makes it due tomorrow with 0 repetitions', async () =>
 
 test('the item reappears in Review the next day', async () => {
   await relaunchApp(getTimestamp(1));
-  await tapRole('tab', 'Review');
+  await openTab('Review');
 
   expect(screen.getByTestId('due-item')).toHaveTextContent(/^幅木/);
 });

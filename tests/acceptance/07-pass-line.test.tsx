@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { launchOnboardedApp, tap } from '../support/app-driver';
+import { launchOnboardedApp, tapButtons } from '../support/app-driver';
 import { answerMockQuestions, startMockExam } from '../support/study-steps';
 
 test.each([
@@ -11,7 +11,7 @@ test.each([
   const { questionIds } = await startMockExam();
   await answerMockQuestions(questionIds.slice(0, correctCount));
 
-  await tap('Submit', 'Submit now');
+  await tapButtons('Submit', 'Submit now');
 
   for (const text of expectedTexts) expect(screen.getByText(text)).toBeOnTheScreen();
 });

@@ -1,6 +1,6 @@
 import { getReminderTime } from '@/domain/reminder-time';
 
-import { launchOnboardedApp, relaunchApp, services, tap, tapRole } from '../support/app-driver';
+import { launchOnboardedApp, openTab, relaunchApp, services, tapButtons, tapRole } from '../support/app-driver';
 import { getTimestamp } from '../support/fixtures';
 import { gradeCards } from '../support/study-steps';
 
@@ -8,7 +8,7 @@ const getNextReminderTime = () => getReminderTime([...services.reminders.schedul
 
 beforeEach(async () => {
   await launchOnboardedApp();
-  await tapRole('tab', 'Settings');
+  await openTab('Settings');
   await tapRole('switch', 'Reminder at 20:00');
 });
 
@@ -18,7 +18,7 @@ test('with no study today, a notification is scheduled for 20:00', () => {
 
 test('one card at 19:00 on another day cancels that day’s notification', async () => {
   await relaunchApp(getTimestamp(1, 19));
-  await tap('Learn new items');
+  await tapButtons('Learn new items');
 
   await gradeCards('Good');
 

@@ -2,16 +2,16 @@ import { screen } from '@testing-library/react-native';
 
 import { ITEMS } from '@/content/catalog';
 
-import { launchOnboardedApp, readStoredDocument, tap } from '../support/app-driver';
+import { launchOnboardedApp, readStoredDocument, tapButtons } from '../support/app-driver';
 import { getIds, studyItems } from '../support/fixtures';
 
 beforeEach(async () => {
   await launchOnboardedApp({ progress: studyItems(getIds(ITEMS.slice(0, -200))) });
-  await tap('Set exam date', 'January 2027');
+  await tapButtons('Set exam date', 'January 2027');
 });
 
 test('an exam in 10 days with 200 unseen items plans 20 new items today', async () => {
-  await tap('2027-01-18', 'Save date');
+  await tapButtons('2027-01-18', 'Save date');
 
   expect(screen.getByText('10 days to the exam')).toBeOnTheScreen();
   expect(screen.getByLabelText('20 new today')).toBeOnTheScreen();
@@ -21,7 +21,7 @@ test.each([
   ['yesterday', '2027-01-07'],
   ['today', '2027-01-08'],
 ])('%s is rejected', async (_name, date) => {
-  await tap(date, 'Save date');
+  await tapButtons(date, 'Save date');
 
   expect(screen.getByText('Choose a future date')).toBeOnTheScreen();
   expect((await readStoredDocument('settings')).examDate).toBeNull();

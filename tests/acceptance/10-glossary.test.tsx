@@ -1,12 +1,12 @@
-import { launchOnboardedApp, tap, tapRole, typeText } from '../support/app-driver';
+import { launchOnboardedApp, openTab, tapButtons, typeText } from '../support/app-driver';
 import { getListedTerms, gradeCards } from '../support/study-steps';
 
 beforeEach(async () => {
   await launchOnboardedApp();
-  await tap('Scaffolding', 'Flashcards');
+  await tapButtons('Scaffolding', 'Flashcards');
   await gradeCards('Good', 3);
-  await tap('Close', 'Back');
-  await tapRole('tab', 'Glossary');
+  await tapButtons('Close', 'Back');
+  await openTab('Glossary');
 });
 
 test('the glossary lists exactly the 3 learned terms, in kana order', () => {

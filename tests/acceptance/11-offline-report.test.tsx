@@ -5,7 +5,7 @@ import {
   readStoredDocument,
   runEvent,
   services,
-  tap,
+  tapButtons,
   tapRole,
   typeText,
 } from '../support/app-driver';
@@ -13,10 +13,10 @@ import {
 beforeEach(async () => {
   services.network.setOnline(false);
   await launchOnboardedApp();
-  await tap('Scaffolding', 'Quiz', 'Report mistake');
+  await tapButtons('Scaffolding', 'Quiz', 'Report mistake');
   await tapRole('radio', 'Typo');
   await typeText('What is wrong? (optional)', 'Sai chính tả');
-  await tap('Send');
+  await tapButtons('Send');
 });
 
 test('an offline report is queued without a request', async () => {

@@ -1,11 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
-import { getControl, launchOnboardedApp, services, tapRole } from '../support/app-driver';
+import { getControl, launchOnboardedApp, openTab, services, tapRole } from '../support/app-driver';
 
 test('denying notifications leaves the toggle off and shows the hint', async () => {
   services.reminders.permission = 'denied';
   await launchOnboardedApp();
-  await tapRole('tab', 'Settings');
+  await openTab('Settings');
 
   await tapRole('switch', 'Reminder at 20:00');
 

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { getLocales } from 'expo-localization';
 
-import { getControl, launchApp, relaunchApp, tap, tapElement, tapRole } from '../support/app-driver';
+import { getControl, launchApp, relaunchApp, tapButtons, tapElement, tapRole } from '../support/app-driver';
 
 const setDeviceLanguage = (languageCode) => jest.mocked(getLocales).mockReturnValue([{ languageCode }]);
 
@@ -28,7 +28,7 @@ test('the disclaimer can switch language', async () => {
 
 test('a double tap on the disclaimer does not skip the language choice', async () => {
   await launchApp();
-  await tap('I understand');
+  await tapButtons('I understand');
   await tapElement(getControl('Start'), 80);
 
   expect(screen.getByText('Choose your language')).toBeOnTheScreen();
@@ -36,7 +36,7 @@ test('a double tap on the disclaimer does not skip the language choice', async (
 
 test('the second launch opens Home', async () => {
   await launchApp();
-  await tap('I understand', 'Start');
+  await tapButtons('I understand', 'Start');
   await relaunchApp();
 
   expect(screen.getByText('Nothing due. Start a chapter.')).toBeOnTheScreen();

@@ -4,19 +4,19 @@ import {
   failNextWrite,
   getControl,
   launchOnboardedApp,
+  openTab,
   readStoredDocument,
   relaunchApp,
   services,
-  tap,
+  tapButtons,
   tapElement,
-  tapRole,
 } from '../support/app-driver';
 import { getItem, NOW, TODAY } from '../support/fixtures';
 import { getListedTerms, gradeCards, readReviewState } from '../support/study-steps';
 
 async function openFlashcards(documents) {
   await launchOnboardedApp(documents);
-  await tap('Scaffolding', 'Flashcards');
+  await tapButtons('Scaffolding', 'Flashcards');
 }
 
 test('the next card mounts on its front, without its meaning', async () => {
@@ -29,7 +29,7 @@ test('the next card mounts on its front, without its meaning', async () => {
 
 test('flipping a card does not mark it learned', async () => {
   await openFlashcards();
-  await tap('Show answer');
+  await tapButtons('Show answer');
 
   expect(await readReviewState('T-026')).toBeUndefined();
 });
@@ -63,7 +63,7 @@ test('a failed write shows an error and keeps the card', async () => {
 test('a grade repeated after a failed write counts once', async () => {
   await openFlashcards();
   failNextWrite();
-  await tap('Show answer', 'Good', 'Good');
+  await tapButtons('Show answer', 'Good', 'Good');
 
   expect((await readStoredDocument('progress')).studyDays).toEqual({ [TODAY]: 1 });
 });
@@ -71,7 +71,7 @@ test('a grade repeated after a failed write counts once', async () => {
 test('a missing translation shows English with the EN tag', async () => {
   const meanings = jest.replaceProperty(getItem('T-026'), 'meanings', { en: 'Scaffold' });
   await launchOnboardedApp({ settings: { lang: 'vi' } });
-  await tap('Giàn giáo', 'Thẻ từ', 'Xem đáp án');
+  await tapButtons('Giàn giáo', 'Thẻ từ', 'Xem đáp án');
   meanings.restore();
 
   expect(screen.getByText('Scaffold')).toBeOnTheScreen();
@@ -81,7 +81,7 @@ test('a missing translation shows English with the EN tag', async () => {
 describe('double tap', () => {
   test('the second tap after a flip does not grade', async () => {
     await openFlashcards();
-    await tap('Show answer');
+    await tapButtons('Show answer');
     await tapElement(getControl('Good'), 80);
 
     expect(await readReviewState('T-026')).toBeUndefined();
@@ -109,7 +109,7 @@ describe('undo', () => {
   beforeEach(async () => {
     await openFlashcards({ settings: { reminderOn: true, examDate: '2027-02-01', examDateSetAt: NOW } });
     await gradeCards('Good');
-    await tap('Undo');
+    await tapButtons('Undo');
   });
 
   test('returns to the graded card', () => {
@@ -121,13 +121,13 @@ describe('undo', () => {
   });
 
   test('restores the plan count', async () => {
-    await tap('Close', 'Back');
+    await tapButtons('Close', 'Back');
     expect(screen.getByLabelText('20 new today')).toBeOnTheScreen();
   });
 
   test('removes the term from the glossary', async () => {
-    await tap('Close', 'Back');
-    await tapRole('tab', 'Glossary');
+    await tapButtons('Close', 'Back');
+    await openTab('Glossary');
     expect(screen.getByText('Learn terms in a chapter to fill your glossary.')).toBeOnTheScreen();
   });
 
@@ -140,7 +140,7 @@ describe('speech', () => {
   test('speaks the reading, not the kanji', async () => {
     const speak = jest.spyOn(services.speech, 'speak');
     await openFlashcards();
-    await tap('Listen');
+    await tapButtons('Listen');
 
     expect(speak).toHaveBeenCalledWith('あしば');
   });
@@ -155,7 +155,7 @@ describe('speech', () => {
   test('shows an engine failure', async () => {
     jest.spyOn(services.speech, 'speak').mockRejectedValue(new Error('Voice needs a network'));
     await openFlashcards();
-    await tap('Listen');
+    await tapButtons('Listen');
 
     expect(screen.getByText(/^Could not play/)).toBeOnTheScreen();
   });

@@ -3,11 +3,11 @@ import { screen } from '@testing-library/react-native';
 import {
   advanceTime,
   launchOnboardedApp,
+  openTab,
   readStoredDocument,
   resumeApp,
   services,
-  tap,
-  tapRole,
+  tapButtons,
 } from '../support/app-driver';
 import { getTimestamp, MINUTE_MS, NOW, studyItems, TODAY } from '../support/fixtures';
 import { gradeCards } from '../support/study-steps';
@@ -31,7 +31,7 @@ test('reviews become due when the app resumes on a later day', async () => {
 
 test('today’s study runs the due reviews before the planned items', async () => {
   await launchOnboardedApp({ progress: studyItems(['T-031']), settings: createExamSettings('2027-03-01') });
-  await tap('Start today’s study');
+  await tapButtons('Start today’s study');
   expect(screen.getByLabelText('幅木')).toBeOnTheScreen();
 
   await gradeCards('Good');
@@ -40,9 +40,9 @@ test('today’s study runs the due reviews before the planned items', async () =
 
 test('finishing the quota shows that the plan is done', async () => {
   await launchOnboardedApp({ settings: createExamSettings('2027-12-01') });
-  await tap('Start today’s study');
+  await tapButtons('Start today’s study');
   await gradeCards('Good', 2);
-  await tap('Done for now');
+  await tapButtons('Done for now');
 
   expect(screen.getByText('Today’s plan is done!')).toBeOnTheScreen();
 });
@@ -65,7 +65,7 @@ test('exam day offers mistakes practice instead of a quota', async () => {
 
 test('an elapsed exam date can be cleared', async () => {
   await launchOnboardedApp({ settings: createExamSettings('2027-01-07') });
-  await tap('Clear date');
+  await tapButtons('Clear date');
 
   expect(await readStoredDocument('settings')).toMatchObject({ examDate: null, examDateSetAt: null });
 });
@@ -73,7 +73,7 @@ test('an elapsed exam date can be cleared', async () => {
 test('a dialog date picker sets the exam date', async () => {
   services.datePicker = { presentation: 'dialog', openDialog: async () => new Date('2027-01-20T00:30:00+09:00') };
   await launchOnboardedApp();
-  await tap('Set exam date', 'Change date', 'Save date');
+  await tapButtons('Set exam date', 'Change date', 'Save date');
 
   expect(screen.getByText('12 days to the exam')).toBeOnTheScreen();
 });
@@ -81,8 +81,8 @@ test('a dialog date picker sets the exam date', async () => {
 test('with nothing due, Review offers the items that fall after the exam', async () => {
   const progress = studyItems(['T-026', 'T-026', 'T-026'], { now: getTimestamp(-3) });
   await launchOnboardedApp({ progress, settings: createExamSettings('2027-01-12') });
-  await tapRole('tab', 'Review');
-  await tap('Review before the exam (1)');
+  await openTab('Review');
+  await tapButtons('Review before the exam (1)');
 
   expect(screen.getByText('ashiba')).toBeOnTheScreen();
 });

@@ -6,10 +6,11 @@ import {
   failNextWrite,
   getControl,
   launchOnboardedApp,
+  openTab,
   relaunchApp,
   resumeApp,
   services,
-  tap,
+  tapButtons,
   tapRole,
 } from '../support/app-driver';
 import { getTimestamp, MINUTE_MS, TODAY } from '../support/fixtures';
@@ -37,11 +38,11 @@ describe('a running mock', () => {
     const expectedChoices = getLabels('choice');
 
     await relaunchApp(getTimeAtMinute(20));
-    await tap('Mock exam running');
+    await tapButtons('Mock exam running');
 
     expect(getLabels('choice')).toEqual(expectedChoices);
     expect(screen.getByText('40:00')).toBeOnTheScreen();
-    await tap('All questions');
+    await tapButtons('All questions');
     expect(screen.getByText('12 answered')).toBeOnTheScreen();
     expect(screen.getByText('2 flagged')).toBeOnTheScreen();
   });
@@ -78,7 +79,7 @@ describe('a running mock', () => {
   });
 
   test('shows the result when time runs out during the confirmation', async () => {
-    await tap('Submit');
+    await tapButtons('Submit');
     jest.setSystemTime(getTimeAtMinute(60));
     await advanceTime(2000);
 
@@ -86,8 +87,8 @@ describe('a running mock', () => {
   });
 
   test('expires while another screen is open', async () => {
-    await tap('Close', 'Leave for now');
-    await tapRole('tab', 'Glossary');
+    await tapButtons('Close', 'Leave for now');
+    await openTab('Glossary');
     jest.setSystemTime(getTimeAtMinute(60));
     await advanceTime(2000);
 
@@ -95,14 +96,14 @@ describe('a running mock', () => {
   });
 
   test('says on Close that the timer continues', async () => {
-    await tap('Close');
+    await tapButtons('Close');
 
     expect(screen.getByText(/^The timer keeps running\./)).toBeOnTheScreen();
   });
 
   test('resumes from the start screen at the first unanswered question', async () => {
     await answerMockQuestions(session.questionIds.slice(0, 2));
-    await tap('Close', 'Leave for now', 'Resume');
+    await tapButtons('Close', 'Leave for now', 'Resume');
 
     expect(screen.getByText('Question 3/30')).toBeOnTheScreen();
   });
@@ -118,7 +119,7 @@ describe('a running mock', () => {
   test('lets an earlier answer be changed', async () => {
     const rightChoice = getChoiceText(session.questionIds[0], true);
     await answerMockQuestions(session.questionIds.slice(0, 1), false);
-    await tap('Previous');
+    await tapButtons('Previous');
     await tapRole('radio', rightChoice);
 
     expect(getControl(rightChoice, 'radio')).toBeChecked();
@@ -133,14 +134,14 @@ describe('a running mock', () => {
   });
 
   test('jumps to a question from the navigator', async () => {
-    await tap('All questions', '17');
+    await tapButtons('All questions', '17');
 
     expect(screen.getByText('Question 17/30')).toBeOnTheScreen();
   });
 
   test('names the unanswered count before submitting', async () => {
     await answerMockQuestions(session.questionIds.slice(0, 1));
-    await tap('Submit');
+    await tapButtons('Submit');
 
     expect(screen.getByText(/^29 questions have no answer/)).toBeOnTheScreen();
   });
@@ -155,12 +156,12 @@ describe('a running mock', () => {
 describe('a past result', () => {
   beforeEach(async () => {
     await launchOnboardedApp({ mockSessions: [createScoredSession(28, getTimestamp(-1))] });
-    await tapRole('tab', 'Mock exam');
-    await tap('28/30');
+    await openTab('Mock exam');
+    await tapButtons('28/30');
   });
 
   test('opens a chapter from its bar', async () => {
-    await tap('Scaffolding');
+    await tapButtons('Scaffolding');
 
     expect(screen.getByText('Chapter 3')).toBeOnTheScreen();
   });
@@ -169,7 +170,7 @@ describe('a past result', () => {
     ['Wrong', ['Question 29/30', 'Question 30/30']],
     ['Flagged', ['Question 1/30', 'Question 11/30']],
   ])('the %s filter starts with %j', async (filter, expectedTitles) => {
-    await tap('Review answers');
+    await tapButtons('Review answers');
     await tapRole('radio', filter);
 
     for (const title of expectedTitles) expect(screen.getByText(title)).toBeOnTheScreen();
@@ -177,7 +178,7 @@ describe('a past result', () => {
   });
 
   test('practises the missed questions', async () => {
-    await tap('Practise the 2 I missed');
+    await tapButtons('Practise the 2 I missed');
 
     expect(screen.getByText('1/2')).toBeOnTheScreen();
   });

@@ -1,12 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
-import { getControl, launchOnboardedApp, tap, tapElement, tapRole } from '../support/app-driver';
+import { getControl, launchOnboardedApp, openTab, tapButtons, tapElement, tapRole } from '../support/app-driver';
 import { studyItems } from '../support/fixtures';
 import { answerQuestion, getChoiceText, getLabels, gradeCards, readReviewState } from '../support/study-steps';
 
 async function openQuiz(documents) {
   await launchOnboardedApp(documents);
-  await tap('Scaffolding', 'Quiz');
+  await tapButtons('Scaffolding', 'Quiz');
 }
 
 test.each([
@@ -65,7 +65,7 @@ test('the furigana toggle keeps the choice order', async () => {
 
 test('the furigana default applies to the choices', async () => {
   await launchOnboardedApp({ settings: { furiganaDefault: false } });
-  await tap('Scaffolding', '○× drill');
+  await tapButtons('Scaffolding', '○× drill');
 
   expect(screen.getByText('まちが', { includeHiddenElements: true })).toHaveStyle({ opacity: 0 });
 });
@@ -73,27 +73,27 @@ test('the furigana default applies to the choices', async () => {
 test('a term chip opens the read-only card', async () => {
   await openQuiz();
   await answerQuestion('Q-038', true);
-  await tap('作業床');
+  await tapButtons('作業床');
 
   expect(screen.getByText('Work platform')).toBeOnTheScreen();
 });
 
 test('answering a question ends the undo of the preceding grade', async () => {
   await launchOnboardedApp({ progress: studyItems(['T-026', 'Q-038']) });
-  await tap('Start today’s study');
+  await tapButtons('Start today’s study');
   await gradeCards('Good');
   await answerQuestion('Q-038', true);
-  await tap('Next');
+  await tapButtons('Next');
 
   expect(screen.queryByText('Undo')).toBeNull();
 });
 
 test('a mistake answered correctly leaves the mistakes list', async () => {
   await launchOnboardedApp({ progress: studyItems(['Q-038', 'Q-039'], { correct: false }) });
-  await tapRole('tab', 'Review');
-  await tap('Practise my mistakes (2)');
+  await openTab('Review');
+  await tapButtons('Practise my mistakes (2)');
   await answerQuestion('Q-038', true);
-  await tap('Close');
+  await tapButtons('Close');
 
   expect(screen.getByText('Practise my mistakes (1)')).toBeOnTheScreen();
 });

@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
 
-import { launchOnboardedApp, readStoredDocument, services, tap } from '../support/app-driver';
+import { launchOnboardedApp, readStoredDocument, services, tapButtons } from '../support/app-driver';
 import { studyItems } from '../support/fixtures';
 
 test('an unreadable value shows the recovery screen in the stored language', async () => {
@@ -11,10 +11,18 @@ test('an unreadable value shows the recovery screen in the stored language', asy
   expect(screen.getByText('Data tersimpan tidak bisa dibuka')).toBeOnTheScreen();
 });
 
+test('an unreadable value reaches the crash reporter', async () => {
+  const captureException = jest.spyOn(services.crashReporter, 'captureException');
+  await AsyncStorage.setItem('ashiba.progress', '{');
+  await launchOnboardedApp();
+
+  expect(captureException.mock.lastCall[0].message).toContain('ashiba.progress');
+});
+
 test('Try again opens the data after a transient read failure', async () => {
   jest.mocked(AsyncStorage.getItem).mockRejectedValueOnce(new Error('Database is locked'));
   await launchOnboardedApp({ progress: studyItems(['T-026']) });
-  await tap('Try again');
+  await tapButtons('Try again');
 
   expect(screen.getByLabelText('1 review due')).toBeOnTheScreen();
 });
@@ -22,7 +30,7 @@ test('Try again opens the data after a transient read failure', async () => {
 test('Start over clears only the unreadable document', async () => {
   await AsyncStorage.setItem('ashiba.mockSessions', '{');
   await launchOnboardedApp({ progress: studyItems(['T-026']) });
-  await tap('Start over', 'Yes, start over');
+  await tapButtons('Start over', 'Yes, start over');
 
   expect(await readStoredDocument('mockSessions')).toEqual([]);
   expect(screen.getByLabelText('1 review due')).toBeOnTheScreen();
@@ -38,7 +46,7 @@ describe('a render error', () => {
       throw error;
     };
     await launchOnboardedApp();
-    await tap('Set exam date');
+    await tapButtons('Set exam date');
   });
 
   test('reaches the crash reporter', () => {
@@ -46,7 +54,7 @@ describe('a render error', () => {
   });
 
   test('offers a way back to Home', async () => {
-    await tap('Back to Home');
+    await tapButtons('Back to Home');
 
     expect(screen.getByText('Chapters')).toBeOnTheScreen();
   });

@@ -5,11 +5,12 @@ import { vi } from '@/i18n/locales/vi';
 import {
   getControl,
   launchOnboardedApp,
+  openTab,
   relaunchApp,
   resumeApp,
   runEvent,
   services,
-  tap,
+  tapButtons,
   tapRole,
 } from '../support/app-driver';
 import { getTimestamp, NOW, studyItems, TOMORROW } from '../support/fixtures';
@@ -36,7 +37,7 @@ test('two launches at 21:00 schedule 6 reminders from tomorrow', async () => {
 test('a relaunch after studying does not bring back today’s reminder', async () => {
   jest.setSystemTime(getTimestamp(0, 19));
   await launchOnboardedApp(REMINDER_ON);
-  await tap('Learn new items');
+  await tapButtons('Learn new items');
   await gradeCards('Good');
   await relaunchApp(getTimestamp(0, 19.5));
 
@@ -65,7 +66,7 @@ test('a date that fails to schedule does not prevent the others', async () => {
 
 test('opening a notification shows Home', async () => {
   await launchOnboardedApp(REMINDER_ON);
-  await tap('Scaffolding');
+  await tapButtons('Scaffolding');
   await runEvent(() => services.reminders.openNotification());
 
   expect(screen.getByText('Chapters')).toBeOnTheScreen();
@@ -79,7 +80,14 @@ describe('in Settings', () => {
 
   beforeEach(async () => {
     await launchOnboardedApp(REMINDER_ON);
-    await tapRole('tab', 'Settings');
+    await openTab('Settings');
+  });
+
+  test('opening a notification hides an open sheet', async () => {
+    await tapButtons('Reset progress');
+    await runEvent(() => services.reminders.openNotification());
+
+    expect(screen.queryByText('Delete my progress', { includeHiddenElements: true })).toBeNull();
   });
 
   test('turning the reminder off cancels every notification', async () => {
@@ -89,7 +97,7 @@ describe('in Settings', () => {
   });
 
   test('a language change translates the scheduled notifications', async () => {
-    await tap('Language');
+    await tapButtons('Language');
     await tapRole('radio', 'Tiếng Việt');
 
     expect(services.reminders.scheduled.get(TOMORROW)).toEqual(vi.notification);

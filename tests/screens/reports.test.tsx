@@ -4,13 +4,14 @@ import {
   advanceTime,
   failNextWrite,
   getControl,
+  getTab,
   launchOnboardedApp,
+  openTab,
   readStoredDocument,
   relaunchApp,
   runEvent,
   services,
-  tap,
-  tapRole,
+  tapButtons,
   typeText,
 } from '../support/app-driver';
 import { createReport } from '../support/fixtures';
@@ -20,14 +21,14 @@ const readReports = () => readStoredDocument('reports');
 
 async function openSheet(documents) {
   await launchOnboardedApp(documents);
-  await tap('Learn new items', 'Show answer', 'Report mistake');
+  await tapButtons('Learn new items', 'Show answer', 'Report mistake');
 }
 
 describe('the sheet', () => {
   test('sends a note of 500 emoji', async () => {
     await openSheet();
     await typeText(NOTE_LABEL, '👷'.repeat(500));
-    await tap('Send');
+    await tapButtons('Send');
 
     expect([...services.api.reports.values()]).toMatchObject([{ itemId: 'T-001', note: '👷'.repeat(500) }]);
   });
@@ -43,7 +44,7 @@ describe('the sheet', () => {
   test('asks before discarding a note', async () => {
     await openSheet();
     await typeText(NOTE_LABEL, 'Wrong reading');
-    await tap('Close', 'Keep writing');
+    await tapButtons('Close', 'Keep writing');
 
     expect(screen.getByDisplayValue('Wrong reading')).toBeOnTheScreen();
   });
@@ -52,7 +53,7 @@ describe('the sheet', () => {
     await openSheet();
     await typeText(NOTE_LABEL, 'Wrong reading');
     failNextWrite();
-    await tap('Send');
+    await tapButtons('Send');
 
     expect(screen.getByDisplayValue('Wrong reading')).toBeOnTheScreen();
     expect(services.api.requestCount).toBe(0);
@@ -61,10 +62,10 @@ describe('the sheet', () => {
   test('lets study continue during a slow upload', async () => {
     services.api.behavior = 'delay';
     await openSheet();
-    await tap('Send');
+    await tapButtons('Send');
     expect(screen.getByText('Sending…')).toBeOnTheScreen();
 
-    await tap('Done', 'Good');
+    await tapButtons('Done', 'Good');
     expect(screen.getByText('2/10')).toBeOnTheScreen();
   });
 
@@ -120,21 +121,21 @@ describe('the queue', () => {
 describe('a failed report', () => {
   beforeEach(async () => {
     await launchOnboardedApp({ reports: [createReport({ status: 'failed', failedAttemptCount: 5 })] });
-    await tapRole('tab', 'Settings');
+    await openTab('Settings');
   });
 
   test('marks the Settings tab', () => {
-    expect(getControl('Settings', 'tab')).toHaveAccessibleName('Settings, 1 not sent');
+    expect(getTab('Settings')).toHaveAccessibleName('Settings, 1 not sent');
   });
 
   test('is retried with the same ID and a reset count', async () => {
-    await tap('My reports', 'Retry');
+    await tapButtons('My reports', 'Retry');
 
     expect(await readReports()).toEqual([createReport({ status: 'sent' })]);
   });
 
   test('can be deleted', async () => {
-    await tap('My reports', 'Delete');
+    await tapButtons('My reports', 'Delete');
 
     expect(await readReports()).toEqual([]);
   });

@@ -3,19 +3,19 @@ import { screen } from '@testing-library/react-native';
 import { SOURCES } from '@/content/sources';
 
 import { createSampleDocuments } from '../../dev/sample-progress';
-import { launchOnboardedApp, readStoredDocument, services, tap, tapRole } from '../support/app-driver';
+import { launchOnboardedApp, openTab, readStoredDocument, services, tapButtons, tapRole } from '../support/app-driver';
 import { createReport, NOW, studyItems, TODAY } from '../support/fixtures';
 
 async function openSettings(documents) {
   await launchOnboardedApp(documents);
-  await tapRole('tab', 'Settings');
+  await openTab('Settings');
 }
 
 test('a language applies at once', async () => {
   await openSettings();
-  await tap('Language');
+  await tapButtons('Language');
   await tapRole('radio', 'Tiếng Việt');
-  await tapRole('tab', 'Trang chủ');
+  await openTab('Trang chủ');
 
   expect(screen.getByText('Hôm nay')).toBeOnTheScreen();
 });
@@ -23,7 +23,7 @@ test('a language applies at once', async () => {
 test('the share message contains the store page', async () => {
   const shareMessage = jest.spyOn(services, 'shareMessage');
   await openSettings();
-  await tap('Share with a friend');
+  await tapButtons('Share with a friend');
 
   expect(shareMessage).toHaveBeenCalledWith(
     expect.stringContaining('https://play.google.com/store/apps/details?id=app.ashiba.study'),
@@ -33,7 +33,7 @@ test('the share message contains the store page', async () => {
 test('a failing video is silent', async () => {
   const showRewardVideo = jest.spyOn(services, 'showRewardVideo').mockRejectedValue(new Error('No browser'));
   await openSettings();
-  await tap('Watch a video');
+  await tapButtons('Watch a video');
 
   expect(showRewardVideo).toHaveBeenCalled();
   expect(screen.queryByRole('alert')).toBeNull();
@@ -48,7 +48,7 @@ test('the video row is absent when no video is configured', async () => {
 
 test('the sources page lists every source', async () => {
   await openSettings();
-  await tap('Disclaimer and sources');
+  await tapButtons('Disclaimer and sources');
 
   expect(SOURCES.filter(({ titles }) => screen.queryAllByText(titles.en).length === 0)).toEqual([]);
 });
@@ -64,31 +64,31 @@ describe('reset', () => {
 
   beforeEach(async () => {
     await openSettings(documents);
-    await tap('Reset progress');
+    await tapButtons('Reset progress');
   });
 
   test('wipes review states, attempts, study days and mock sessions', async () => {
-    await tap('Delete my progress');
+    await tapButtons('Delete my progress');
 
     expect(await readStoredDocument('progress')).toEqual({ reviewStates: {}, attempts: [], studyDays: {} });
     expect(await readStoredDocument('mockSessions')).toEqual([]);
   });
 
   test('keeps settings and reports', async () => {
-    await tap('Delete my progress');
+    await tapButtons('Delete my progress');
 
     expect(await readStoredDocument('settings')).toEqual(documents.settings);
     expect(await readStoredDocument('reports')).toEqual(documents.reports);
   });
 
   test('restores today’s reminder', async () => {
-    await tap('Delete my progress');
+    await tapButtons('Delete my progress');
 
     expect(services.reminders.scheduled.has(TODAY)).toBe(true);
   });
 
   test('changes nothing when cancelled', async () => {
-    await tap('Cancel');
+    await tapButtons('Cancel');
 
     expect(await readStoredDocument('progress')).toEqual(documents.progress);
   });

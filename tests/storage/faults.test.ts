@@ -44,13 +44,13 @@ function parseValues({ values }) {
 
 /** Injects `fault` at the write `faultIndex`, checks the storage after each step, and returns the write count. */
 async function runSteps(steps, fault, faultIndex) {
-  const disk = createMemoryStorage();
+  const storage = createMemoryStorage();
   let writeCount = 0;
   const faultyStorage = {
-    getItem: disk.getItem,
+    getItem: storage.getItem,
     async setItem(key, value) {
       const isFaulty = writeCount++ === faultIndex;
-      if (!isFaulty || fault.isWritten) await disk.setItem(key, value);
+      if (!isFaulty || fault.isWritten) await storage.setItem(key, value);
       if (isFaulty) throw INJECTED_ERROR;
     },
   };
@@ -60,8 +60,8 @@ async function runSteps(steps, fault, faultIndex) {
   for (const [stepIndex, step] of steps.entries()) {
     randomUUID.mockReturnValue(`step-${stepIndex}-00`);
     const runAction = (target) => ACTIONS[step.name](target, NOW + stepIndex * MINUTE_MS, step.value, snapshot);
-    const before = createMemoryStorage(disk.values);
-    const expected = createMemoryStorage(disk.values);
+    const before = createMemoryStorage(storage.values);
+    const expected = createMemoryStorage(storage.values);
     await runAction(openStore(expected));
 
     const [result] = await Promise.allSettled([runAction(store)]);
@@ -69,11 +69,11 @@ async function runSteps(steps, fault, faultIndex) {
     if (result.status === 'fulfilled') {
       const expectedCount =
         (await countStudiedItems(openStore(before))) + (await getExpectedStudyDelta(openStore(before), step, snapshot));
-      expect(parseValues(disk)).toEqual(parseValues(expected));
-      expect(await countStudiedItems(openStore(disk))).toBe(expectedCount);
+      expect(parseValues(storage)).toEqual(parseValues(expected));
+      expect(await countStudiedItems(openStore(storage))).toBe(expectedCount);
     } else {
       expect(result.reason).toBe(INJECTED_ERROR);
-      for (const [key, value] of Object.entries(parseValues(disk))) {
+      for (const [key, value] of Object.entries(parseValues(storage))) {
         expect([parseValues(before)[key], parseValues(expected)[key]]).toContainEqual(value);
       }
       if (fault.terminates) store = openStore(faultyStorage);

@@ -4,7 +4,7 @@ import { screen } from '@testing-library/react-native';
 import { DOCUMENT_NAMES } from '@/storage/documents';
 
 import storedValues from './schema-version-1.json';
-import { launchApp, readStoredDocument, services, tap, tapRole } from '../support/app-driver';
+import { launchApp, openTab, readStoredDocument, services, tapButtons } from '../support/app-driver';
 import { gradeCards, readReviewState } from '../support/study-steps';
 
 /** `retiredId` is renamed to an ID that the content lacks, as if a release had removed that question. */
@@ -33,7 +33,7 @@ describe('after a question is removed from the content', () => {
 
   test('a later write keeps its review state', async () => {
     await launchWithFixture('Q-038');
-    await tap('Start today’s study');
+    await tapButtons('Start today’s study');
     await gradeCards('Good');
 
     expect(await readReviewState('Q-999')).toBeDefined();
@@ -41,15 +41,15 @@ describe('after a question is removed from the content', () => {
 
   test('a past result keeps its score', async () => {
     await launchWithFixture(submittedSession.questionIds[0]);
-    await tapRole('tab', 'Mock exam');
-    await tap('20/30', 'Review answers');
+    await openTab('Mock exam');
+    await tapButtons('20/30', 'Review answers');
 
     expect(screen.getByText('All (29)')).toBeOnTheScreen();
   });
 
   test('a running mock skips it', async () => {
     await launchWithFixture(runningSession.questionIds[1]);
-    await tap('Mock exam running');
+    await tapButtons('Mock exam running');
 
     expect(screen.getByText('Question 3/30')).toBeOnTheScreen();
   });

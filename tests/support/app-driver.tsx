@@ -5,6 +5,7 @@ import { AppState } from 'react-native';
 import { createApp } from '@/create-app';
 import { createDefaultSettings } from '@/domain/settings';
 import { DOUBLE_TAP_TIMEOUT_MS } from '@/hooks/use-tap-guard';
+import { TAB_ROLE } from '@/navigation/TabBar';
 
 import { NOW, openStore } from './fixtures';
 import { createLabelPattern } from './label-pattern';
@@ -31,7 +32,7 @@ export async function advanceTime(durationMs) {
 }
 
 /** Runs the chains of storage write, cache notification, render and effect that an event starts. */
-export async function flushEffects() {
+async function flushEffects() {
   for (let pass = 0; pass < 4; pass += 1) await advanceTime(1);
 }
 
@@ -75,12 +76,20 @@ export async function tapElement(element, delayMs = DOUBLE_TAP_TIMEOUT_MS) {
   await runEvent(() => fireEvent.press(element));
 }
 
-export async function tap(...labels) {
+export async function tapButtons(...labels) {
   for (const label of labels) await tapElement(getControl(label));
 }
 
 export async function tapRole(role, label) {
   await tapElement(getControl(label, role));
+}
+
+export function getTab(label) {
+  return getControl(label, TAB_ROLE);
+}
+
+export async function openTab(label) {
+  await tapElement(getTab(label));
 }
 
 export async function typeText(label, text) {

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { getPlainText } from '@/content/ruby';
 
-import { readStoredDocument, tap, tapRole } from './app-driver';
+import { openTab, readStoredDocument, tapButtons, tapRole } from './app-driver';
 import { getItem } from './fixtures';
 
 export function getChoiceText(questionId, isCorrect) {
@@ -19,11 +19,11 @@ export function getListedTerms() {
 }
 
 export async function gradeCards(grade, cardCount = 1) {
-  for (let cardIndex = 0; cardIndex < cardCount; cardIndex += 1) await tap('Show answer', grade);
+  for (let cardIndex = 0; cardIndex < cardCount; cardIndex += 1) await tapButtons('Show answer', grade);
 }
 
 export async function answerQuestion(questionId, isCorrect) {
-  await tap(getChoiceText(questionId, isCorrect));
+  await tapButtons(getChoiceText(questionId, isCorrect));
 }
 
 export async function readReviewState(itemId) {
@@ -35,14 +35,14 @@ export async function readLatestSession() {
 }
 
 export async function startMockExam() {
-  await tapRole('tab', 'Mock exam');
-  await tap('Start');
+  await openTab('Mock exam');
+  await tapButtons('Start');
   return readLatestSession();
 }
 
 export async function answerMockQuestions(questionIds, isCorrect = true) {
   for (const questionId of questionIds) {
     await tapRole('radio', getChoiceText(questionId, isCorrect));
-    await tap('Next');
+    await tapButtons('Next');
   }
 }

@@ -4,7 +4,7 @@ import type { Term } from '@/domain/items';
 
 import { foldKana } from './kana';
 
-export interface GlossarySection {
+interface GlossarySection {
   /** The first kana of the gojūon row. */
   key: string;
   data: Term[];

@@ -19,7 +19,7 @@ export function allocateQuestionCounts(chapterSizes: readonly number[]): number[
   return allocations.map(({ count }) => count);
 }
 
-/** Draws one paper from `questions`, which are in chapter order. `pastSessions` are newest first. */
+/** Draws 30 of `questions`, which are in chapter order. `pastSessions` are newest first. */
 export function drawQuestions(
   questions: readonly Question[],
   pastSessions: readonly Pick<MockSession, 'questionIds'>[],

@@ -19,7 +19,7 @@ export interface MockEntry {
   isCorrect: boolean;
 }
 
-export interface MockOutcome {
+interface MockOutcome {
   isPass: boolean;
   percent: number;
   /** Percentage points above the pass line, rounded to 1 decimal; negative below it. */

@@ -10,7 +10,7 @@ const REMINDER_DAY_COUNT = 7;
 type ReminderDependencies = Pick<AppServices, 'store' | 'reminders' | 'getCurrentTime' | 'crashReporter'>;
 
 /** Returns today to today + 6, without studied days and past instants. */
-export function listReminderDates(studyDays: Progress['studyDays'], now: Timestamp): LocalDate[] {
+function listReminderDates(studyDays: Progress['studyDays'], now: Timestamp): LocalDate[] {
   return listConsecutiveDates(toLocalDate(now), REMINDER_DAY_COUNT).filter(
     (date) => !(date in studyDays) && getReminderTime(date).getTime() > now,
   );

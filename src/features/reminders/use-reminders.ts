@@ -20,7 +20,6 @@ export function useReminderSync(): void {
   const { mutate: startSync } = useMutation({
     scope: REMINDER_SCOPE,
     mutationFn: () => syncReminders(services),
-    onError: (error) => services.crashReporter.captureException(error),
   });
 
   useEffect(() => startSync(), [startSync, today, reminderOn, lang, hasStudiedToday]);

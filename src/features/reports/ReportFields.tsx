@@ -6,6 +6,7 @@ import { RaisedPressable } from '@/components/RaisedPressable';
 import { Column, Row } from '@/components/Stack';
 import { TextField } from '@/components/TextField';
 import { REPORT_CATEGORIES, type ReportCategory } from '@/domain/mistake-report';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { SPACING } from '@/theme/tokens';
 
 import { MAX_NOTE_LENGTH } from './report-note';
@@ -25,6 +26,9 @@ export function ReportFields({ draft, noteLength, onChange }: ReportFieldsProps)
   const { t } = useTranslation();
   const isTooLong = noteLength > MAX_NOTE_LENGTH;
   const hintTone = isTooLong ? 'danger' : 'muted';
+  const lengthError = isTooLong ? t('report.tooLong', { limit: MAX_NOTE_LENGTH }) : null;
+  useAnnouncement(lengthError);
+
   return (
     <>
       <Row role="radiogroup" wrap style={styles.categories}>
@@ -58,8 +62,8 @@ export function ReportFields({ draft, noteLength, onChange }: ReportFieldsProps)
         />
         <Row style={styles.hint}>
           <Column fill>
-            <AppText aria-live="polite" variant="caption" tone={hintTone}>
-              {isTooLong ? t('report.tooLong', { limit: MAX_NOTE_LENGTH }) : t('report.privacyHint')}
+            <AppText variant="caption" tone={hintTone}>
+              {lengthError ?? t('report.privacyHint')}
             </AppText>
           </Column>
           <AppText variant="caption" tone={hintTone}>{`${noteLength}/${MAX_NOTE_LENGTH}`}</AppText>
@@ -71,7 +75,8 @@ export function ReportFields({ draft, noteLength, onChange }: ReportFieldsProps)
 
 const styles = StyleSheet.create({
   categories: { rowGap: SPACING.sm },
-  category: { justifyContent: 'center', paddingHorizontal: SPACING.md },
+  // In a wrapping row, Yoga would grow each button to the height of all lines.
+  category: { flexGrow: 0, justifyContent: 'center', paddingHorizontal: SPACING.md },
   note: { height: 108, textAlignVertical: 'top' },
   hint: { alignItems: 'flex-start' },
 });

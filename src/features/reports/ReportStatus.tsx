@@ -8,18 +8,24 @@ import type { MistakeReport } from '@/domain/mistake-report';
 import { useEnqueueReport, useIsFlushing, useIsOnline } from './queries';
 import { requeueReport } from './report-queue';
 
+interface ReportStatusProps extends PropsWithChildren {
+  report: MistakeReport;
+  isSilent?: boolean;
+}
+
 /** `children` are further actions for a failed report. */
-export function ReportStatus({ report, children }: PropsWithChildren<{ report: MistakeReport }>) {
+export function ReportStatus({ report, isSilent, children }: ReportStatusProps) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const isFlushing = useIsFlushing();
   const enqueueReport = useEnqueueReport();
 
-  if (report.status === 'sent') return <Notice tone="success" icon="check-circle" message={t('reportStatus.sent')} />;
+  if (report.status === 'sent')
+    return <Notice isSilent={isSilent} tone="success" icon="check-circle" message={t('reportStatus.sent')} />;
   if (report.status === 'failed') {
     return (
       <>
-        <Notice tone="danger" message={t('reportStatus.failed')}>
+        <Notice isSilent={isSilent} tone="danger" message={t('reportStatus.failed')}>
           <TextButton
             tone="danger"
             icon="replay"
@@ -32,7 +38,8 @@ export function ReportStatus({ report, children }: PropsWithChildren<{ report: M
       </>
     );
   }
-  if (!isOnline) return <Notice tone="info" icon="cloud-off-outline" message={t('reportStatus.offline')} />;
+  if (!isOnline)
+    return <Notice isSilent={isSilent} tone="info" icon="cloud-off-outline" message={t('reportStatus.offline')} />;
   return (
     <Notice
       tone="info"

@@ -48,7 +48,7 @@ function ReportCard({ report }: { report: MistakeReport }) {
         <AppText variant="caption" tone="muted">{`${report.itemId} · ${date}`}</AppText>
       </Row>
       {report.note !== '' && <AppText variant="small">{report.note}</AppText>}
-      <ReportStatus report={report}>
+      <ReportStatus report={report} isSilent>
         <TextButton
           tone="danger"
           icon="trash-can-outline"

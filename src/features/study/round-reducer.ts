@@ -1,7 +1,7 @@
 import type { Item } from '@/domain/items';
 import type { GradeSnapshot } from '@/domain/progress';
 
-export interface ItemResult {
+interface ItemResult {
   item: Item;
   isCorrect: boolean;
   /** Null for a term. */

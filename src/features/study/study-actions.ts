@@ -1,8 +1,8 @@
 import { randomUUID } from 'expo-crypto';
 
 import { toLocalDate, type Timestamp } from '@/domain/local-date';
-import { appendAttempt, applyGrade, revertGrade, type Attempt, type GradeSnapshot } from '@/domain/progress';
-import { GRADES, type Grade } from '@/domain/sm2';
+import { applyAnswer, applyGrade, revertGrade, type Attempt, type GradeSnapshot } from '@/domain/progress';
+import type { Grade } from '@/domain/sm2';
 import type { DocumentStore } from '@/storage/document-store';
 
 export function storeGrade(
@@ -27,8 +27,5 @@ export function storeAnswer(
   answer: Pick<Attempt, 'itemId' | 'correct' | 'mode'>,
 ): Promise<void> {
   const attempt = { ...answer, id: randomUUID(), answeredAt: now };
-  const grade = answer.correct ? GRADES.good : GRADES.again;
-  return store.update('progress', (progress) =>
-    appendAttempt(applyGrade(progress, answer.itemId, grade, now), attempt),
-  );
+  return store.update('progress', (progress) => applyAnswer(progress, attempt));
 }

@@ -24,7 +24,7 @@ export function SpeakButton({ term }: { term: Term }) {
   const { mutate, isPending, isError } = useMutation({ mutationFn: () => speech.speak(getKanaText(term.text)) });
   const tone = isPending ? 'info' : 'muted';
 
-  useEffect(() => () => void speech.stop(), [speech, term]);
+  useEffect(() => () => void speech.stop(), [speech]);
 
   if (!hasJapaneseVoice) return null;
   return (

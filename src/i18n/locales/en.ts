@@ -271,7 +271,7 @@ export const en = {
     message: 'Nothing was deleted. Try again, or update Ashiba to the latest version.',
     startOver: 'Start over',
     confirmTitle: 'Start over?',
-    confirmMessage: 'These start again from empty: {{parts}}. A copy of the old data stays on this phone.',
+    confirmMessage: 'These start again from empty: {{parts}}. If possible, a copy of the old data stays on this phone.',
     confirm: 'Yes, start over',
   },
   documentNames: { settings: 'settings', progress: 'study progress', mockSessions: 'mock exams', reports: 'reports' },

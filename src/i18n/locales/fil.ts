@@ -264,7 +264,8 @@ export const fil: Messages = {
     message: 'Walang nabura. Subukan ulit, o i-update ang Ashiba sa pinakabagong bersiyon.',
     startOver: 'Magsimula ulit',
     confirmTitle: 'Magsimula ulit?',
-    confirmMessage: 'Babalik sa simula ang mga ito: {{parts}}. May kopya ng lumang data na mananatili sa phone.',
+    confirmMessage:
+      'Babalik sa simula ang mga ito: {{parts}}. Kung posible, may kopya ng lumang data na mananatili sa phone.',
     confirm: 'Oo, magsimula ulit',
   },
   documentNames: {

@@ -264,7 +264,8 @@ export const id: Messages = {
     message: 'Tidak ada yang dihapus. Coba lagi, atau perbarui Ashiba ke versi terbaru.',
     startOver: 'Mulai dari awal',
     confirmTitle: 'Mulai dari awal?',
-    confirmMessage: 'Bagian ini akan dikosongkan: {{parts}}. Salinan data lama tetap ada di ponsel ini.',
+    confirmMessage:
+      'Bagian ini akan dikosongkan: {{parts}}. Jika memungkinkan, salinan data lama tetap ada di ponsel ini.',
     confirm: 'Ya, mulai dari awal',
   },
   documentNames: {

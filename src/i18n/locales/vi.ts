@@ -263,7 +263,7 @@ export const vi: Messages = {
     message: 'Chưa có gì bị xóa. Hãy thử lại hoặc cập nhật Ashiba lên bản mới nhất.',
     startOver: 'Bắt đầu lại',
     confirmTitle: 'Bắt đầu lại từ đầu?',
-    confirmMessage: 'Các phần sau sẽ bị xóa trắng: {{parts}}. Một bản sao dữ liệu cũ vẫn nằm trên máy.',
+    confirmMessage: 'Các phần sau sẽ bị xóa trắng: {{parts}}. Nếu có thể, một bản sao dữ liệu cũ sẽ được giữ trên máy.',
     confirm: 'Có, bắt đầu lại',
   },
   documentNames: { settings: 'cài đặt', progress: 'tiến độ học', mockSessions: 'bài thi thử', reports: 'báo lỗi' },

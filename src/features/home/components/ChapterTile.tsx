@@ -14,7 +14,7 @@ import { useChapterTitle } from '@/hooks/use-chapter-title';
 import { useHasLargeText } from '@/hooks/use-has-large-text';
 import { RADIUS, SPACING } from '@/theme/tokens';
 
-/** Below this window width, a half-width tile has no room for the counts beside the ring. */
+/** Below this window width, a half-width tile is too narrow for the counts beside the ring. */
 const MIN_INLINE_COUNTS_WIDTH = 355;
 
 interface ChapterTileProps {

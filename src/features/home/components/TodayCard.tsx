@@ -21,7 +21,7 @@ import { RADIUS, SPACING } from '@/theme/tokens';
 
 const MIN_MASCOT_SIZE = 72;
 const MAX_MASCOT_SIZE = 108;
-/** The window width that the card's text and margins need; the mascot takes the rest. */
+/** The part of the window width that is reserved for the card's text and margins. */
 const RESERVED_WIDTH = 280;
 
 export function TodayCard({ learner }: { learner: LearnerState }) {

@@ -10,7 +10,6 @@ import { PressableRow } from '@/components/PressableRow';
 import { Column, Row } from '@/components/Stack';
 import { PASS_PERCENT, type ChapterScore, type MockSession } from '@/domain/mock-session';
 import { useChapterTitle } from '@/hooks/use-chapter-title';
-import { useTapGuard } from '@/hooks/use-tap-guard';
 import { usePalette } from '@/theme/ThemeProvider';
 import { SPACING, TOUCH_TARGET_SIZE } from '@/theme/tokens';
 
@@ -18,8 +17,7 @@ const BAR_SHAPE = { height: 8, rx: 4 };
 
 export function ChapterScoreChart({ perChapter }: Pick<MockSession, 'perChapter'>) {
   const navigation = useNavigation();
-  const runGuarded = useTapGuard();
-  const openChapter = (chapterId: number) => runGuarded(() => navigation.navigate('Chapter', { chapterId }));
+  const openChapter = (chapterId: number) => navigation.navigate('Chapter', { chapterId });
   return (
     <Card style={styles.card}>
       {Object.entries(perChapter).map(([chapterId, score]) => (

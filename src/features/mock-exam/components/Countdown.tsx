@@ -1,11 +1,12 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { ChipContainer } from '@/components/Chip';
 import { Icon } from '@/components/Icon';
 import { calculateRemainingMs, type MockSession } from '@/domain/mock-session';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { useServices } from '@/hooks/use-services';
 import { usePalette } from '@/theme/ThemeProvider';
 
@@ -33,9 +34,7 @@ export function Countdown({ session: { endsAt, lastObservedAt } }: { session: Mo
     return () => clearInterval(intervalId);
   }, [endsAt, lastObservedAt, getCurrentTime]);
 
-  useEffect(() => {
-    if (isEnding) AccessibilityInfo.announceForAccessibility(t('mock.lastMinutes'));
-  }, [isEnding, t]);
+  useAnnouncement(isEnding ? t('mock.lastMinutes') : null);
 
   return (
     <View role="timer" accessible aria-label={t(isEnding ? 'mock.littleTimeLeft' : 'mock.timeLeft', { time })}>

@@ -7,7 +7,6 @@ import { Screen, ScreenBody, ScreenFooter } from '@/components/Screen';
 import { TopBar } from '@/components/TopBar';
 import type { MockSession } from '@/domain/mock-session';
 import { useStartRound } from '@/hooks/use-start-round';
-import { useTapGuard } from '@/hooks/use-tap-guard';
 
 import { calculateOutcome, listEntries } from '../mock-scoring';
 import { ChapterScoreChart } from './ChapterScoreChart';
@@ -18,7 +17,6 @@ export function MockResultView({ session, isNewResult }: { session: MockSession;
   const { t } = useTranslation();
   const navigation = useNavigation();
   const startRound = useStartRound();
-  const runGuarded = useTapGuard();
   const missedIds = listEntries(session)
     .filter(({ isCorrect }) => !isCorrect)
     .map(({ question }) => question.id);
@@ -41,7 +39,7 @@ export function MockResultView({ session, isNewResult }: { session: MockSession;
         <ScreenFooter>
           <Button
             label={t('result.practiseMissed', { count: missedIds.length })}
-            onPress={() => runGuarded(() => startRound({ kind: 'list', itemIds: missedIds }))}
+            onPress={() => startRound({ kind: 'list', itemIds: missedIds })}
           />
         </ScreenFooter>
       )}

@@ -12,6 +12,7 @@ import { MOCK_QUESTION_COUNT, type MockSession } from '@/domain/mock-session';
 import { FuriganaToggle } from '@/features/questions/FuriganaToggle';
 import { QuestionView } from '@/features/questions/QuestionView';
 import { useFurigana } from '@/features/questions/use-furigana';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { useScrollReset } from '@/hooks/use-scroll-reset';
 import { SPACING } from '@/theme/tokens';
 
@@ -29,6 +30,10 @@ export function MockRunView({ session }: { session: MockSession }) {
   const scrollRef = useScrollReset(String(run.entryIndex));
   const entry = entries[run.entryIndex];
   const answeredCount = entries.filter(isAnswered).length;
+  const questionTitle = entry
+    ? t('mock.questionNumber', { number: entry.questionIndex + 1, total: MOCK_QUESTION_COUNT })
+    : null;
+  useAnnouncement(questionTitle);
 
   return (
     <Screen>
@@ -44,8 +49,8 @@ export function MockRunView({ session }: { session: MockSession }) {
       {entry && (
         <ScreenBody ref={scrollRef} contentContainerStyle={styles.body}>
           <Row spaced wrap>
-            <AppText role="heading" aria-live="polite" variant="label" tone="muted">
-              {t('mock.questionNumber', { number: entry.questionIndex + 1, total: MOCK_QUESTION_COUNT })}
+            <AppText role="heading" variant="label" tone="muted">
+              {questionTitle}
             </AppText>
             <Row gap="xs">
               <FuriganaToggle {...furigana} />

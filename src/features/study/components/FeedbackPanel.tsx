@@ -1,6 +1,5 @@
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, Animated, StyleSheet, View, type LayoutChangeEvent } from 'react-native';
+import { Animated, StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
@@ -9,6 +8,7 @@ import type { Question } from '@/domain/items';
 import { QuestionExplanation } from '@/features/questions/QuestionExplanation';
 import { ReportButton } from '@/features/reports/ReportButton';
 import { useAnimatedTransition } from '@/hooks/use-animated-transition';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { usePalette } from '@/theme/ThemeProvider';
 import { RADIUS, SPACING } from '@/theme/tokens';
 
@@ -25,9 +25,7 @@ export function FeedbackPanel({ question, isCorrect, onLayout }: FeedbackPanelPr
   const translateY = useAnimatedTransition(0, { initialValue: SPACING.xxl });
   const resultLabel = isCorrect ? t('study.correct') : t('study.incorrect');
 
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(resultLabel);
-  }, [resultLabel]);
+  useAnnouncement(resultLabel);
 
   return (
     <View testID="feedback" style={styles.clip} onLayout={onLayout}>

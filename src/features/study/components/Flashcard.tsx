@@ -32,7 +32,7 @@ export function Flashcard({ term, isFlipped, onFlip }: FlashcardProps) {
         <Card style={styles.card}>
           <Row spaced style={styles.header}>
             <ChapterChip chapterId={term.chapterId} />
-            <SpeakButton term={term} />
+            <SpeakButton key={term.id} term={term} />
           </Row>
           <Column gap="lg" style={styles.content}>
             <TermHeadword term={term} />

@@ -10,11 +10,13 @@ import { getPlainText } from '@/content/ruby';
 import type { Question } from '@/domain/items';
 import { AnswerReview } from '@/features/questions/AnswerReview';
 import { useChapterTitle } from '@/hooks/use-chapter-title';
+import { useDocument } from '@/hooks/use-document';
 
 /** A list row that opens the question's answer and explanation. */
 export function MissedQuestionRow({ question, selectedIndex }: { question: Question; selectedIndex: number | null }) {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const chapterTitle = useChapterTitle(question.chapterId);
+  const { furiganaDefault } = useDocument('settings');
   const stem = getPlainText(question.stem);
   return (
     <>
@@ -35,7 +37,7 @@ export function MissedQuestionRow({ question, selectedIndex }: { question: Quest
       </PressableRow>
       {isSheetOpen && (
         <ModalSheet title={chapterTitle} onClose={() => setIsSheetOpen(false)}>
-          <AnswerReview question={question} selectedIndex={selectedIndex} showsReadings />
+          <AnswerReview question={question} selectedIndex={selectedIndex} showsReadings={furiganaDefault} />
         </ModalSheet>
       )}
     </>
