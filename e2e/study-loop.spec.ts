@@ -22,8 +22,8 @@ test('what a newcomer studies offline is in Review the next day', async ({ page,
   await app.openTab('Review');
 
   await expect(page.getByTestId('due-item')).toHaveText([
-    /^足場/,
-    /^枠組足場/,
+    /^あしば足場/,
+    /枠組/,
     /Quiz · Scaffolding/,
     /drill · Scaffolding/,
   ]);

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { useHasLargeText } from '@/hooks/use-has-large-text';
+import { useHasLargeText } from '@/hooks/use-layout-size';
 import type { Tone } from '@/theme/palette';
 import { usePalette } from '@/theme/ThemeProvider';
 import { RADIUS, SPACING } from '@/theme/tokens';

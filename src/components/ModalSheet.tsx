@@ -1,11 +1,11 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Animated, KeyboardAvoidingView, Modal, Pressable, StyleSheet } from 'react-native';
+import { Animated, KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useAnimatedTransition } from '@/hooks/use-animated-transition';
-import { useHasLargeText } from '@/hooks/use-has-large-text';
 import { useIsScreenFocused } from '@/hooks/use-is-screen-focused';
+import { useHasLargeText } from '@/hooks/use-layout-size';
 import { useTapGuard } from '@/hooks/use-tap-guard';
 import { usePalette } from '@/theme/ThemeProvider';
 import { MAX_CONTENT_WIDTH, RADIUS, SPACING } from '@/theme/tokens';
@@ -58,7 +58,7 @@ export function ModalSheet({ title, titleAccessory, footer, onClose, children }:
               <AppText role="heading" variant="heading">
                 {title}
               </AppText>
-              {titleAccessory}
+              <View>{titleAccessory}</View>
             </Row>
             <IconButton icon="close" label={t('common.close')} onPress={onClose} />
           </Row>

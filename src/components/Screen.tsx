@@ -53,6 +53,7 @@ const styles = StyleSheet.create({
 /** Props for every scrolling container. An ancestor without `handled` consumes the first tap in a nested sheet. */
 const SCROLL_PROPS = {
   tabIndex: 0,
+  persistentScrollbar: true,
   keyboardShouldPersistTaps: 'handled',
   contentContainerStyle: styles.content,
 } as const satisfies ScrollViewProps;

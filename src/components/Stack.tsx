@@ -40,7 +40,7 @@ export function Row({
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', maxWidth: '100%' },
   fill: { flex: 1 },
-  wrap: { flexWrap: 'wrap' },
+  wrap: { flexWrap: 'wrap', rowGap: SPACING.xs },
   spaced: { justifyContent: 'space-between' },
   centered: { alignItems: 'center' },
 });

@@ -8,10 +8,12 @@ import { AppText, type AppTextProps } from './AppText';
 import { CodeBadge } from './CodeBadge';
 import { Column } from './Stack';
 
+const SPACE_BEFORE_UNIT_PATTERN = /(\d) (?=(?:[cm]?m|kg|t|V)[\s.,;)])/g;
+
 /** Content text in the learner's language, or in English with an "EN" tag when that translation is missing. */
 export function TranslatedText({ translations, ...props }: AppTextProps & { translations: Translations }) {
   const { text, isFallback } = selectTranslation(translations, useLanguage());
-  const content = <AppText {...props}>{text}</AppText>;
+  const content = <AppText {...props}>{text.replace(SPACE_BEFORE_UNIT_PATTERN, '$1\u00a0')}</AppText>;
   if (!isFallback) return content;
   return (
     <Column gap="xs" centered={props.centered}>

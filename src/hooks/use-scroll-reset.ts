@@ -6,6 +6,7 @@ export function useScrollReset(contentKey: string): RefObject<ScrollView | null>
   const scrollRef = useRef<ScrollView>(null);
   useLayoutEffect(() => {
     scrollRef.current?.scrollTo({ y: 0, animated: false });
+    scrollRef.current?.flashScrollIndicators();
   }, [contentKey]);
   return scrollRef;
 }

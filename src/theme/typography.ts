@@ -17,7 +17,7 @@ interface TextMetrics {
 export const TEXT_VARIANTS = {
   display: { weight: 'bold', fontSize: 42, lineHeight: 50, maxScale: 1.3 },
   title: { weight: 'bold', fontSize: 28, lineHeight: 36, maxScale: 1.3 },
-  heading: { weight: 'bold', fontSize: 20, lineHeight: 27, maxScale: 1.7 },
+  heading: { weight: 'bold', fontSize: 20, lineHeight: 27, maxScale: 1.6 },
   strong: { weight: 'bold', fontSize: 17, lineHeight: 23, maxScale: 2 },
   body: { weight: 'regular', fontSize: 16, lineHeight: 24, maxScale: 2 },
   label: { weight: 'bold', fontSize: 14, lineHeight: 19, maxScale: 2 },
@@ -37,10 +37,11 @@ export const READING_LEADING = 3;
 export const RUBY_VARIANTS = {
   headword: { weight: 'bold', fontSize: 48, lineHeight: 60, readingSize: 18, maxScale: 1.2 },
   longHeadword: { weight: 'bold', fontSize: 30, lineHeight: 40, readingSize: 13, maxScale: 1.3 },
-  statement: { weight: 'regular', fontSize: 22, lineHeight: 28, readingSize: 11, maxScale: 2 },
-  stem: { weight: 'regular', fontSize: 21, lineHeight: 26, readingSize: 11, maxScale: 2 },
-  entry: { weight: 'bold', fontSize: 20, lineHeight: 26, readingSize: 11, maxScale: 2 },
-  choice: { weight: 'regular', fontSize: 19, lineHeight: 24, readingSize: 11, maxScale: 2 },
+  statement: { weight: 'regular', fontSize: 22, lineHeight: 28, readingSize: 11, maxScale: 1.6 },
+  stem: { weight: 'regular', fontSize: 21, lineHeight: 26, readingSize: 11, maxScale: 1.6 },
+  entry: { weight: 'bold', fontSize: 20, lineHeight: 26, readingSize: 11, maxScale: 1.6 },
+  choice: { weight: 'regular', fontSize: 19, lineHeight: 24, readingSize: 11, maxScale: 1.6 },
+  compact: { weight: 'regular', fontSize: 17, lineHeight: 22, readingSize: 11, maxScale: 1.6 },
 } as const satisfies Record<string, TextMetrics & { readingSize: number }>;
 
 export type RubyVariant = keyof typeof RUBY_VARIANTS;

@@ -17,7 +17,7 @@ import { calculateCompletion, collectCompletedIds } from '@/domain/statistics';
 import { TermRow } from '@/features/terms/TermRow';
 import { useChapterTitle } from '@/hooks/use-chapter-title';
 import { useDocument } from '@/hooks/use-document';
-import { useHasLargeText } from '@/hooks/use-has-large-text';
+import { useHasLargeText } from '@/hooks/use-layout-size';
 
 import { StudyModeCard } from './StudyModeCard';
 

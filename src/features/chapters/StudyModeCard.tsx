@@ -8,7 +8,7 @@ import { RaisedPressable } from '@/components/RaisedPressable';
 import { Column, Row } from '@/components/Stack';
 import type { ItemType } from '@/domain/items';
 import type { Completion } from '@/domain/statistics';
-import { useHasLargeText } from '@/hooks/use-has-large-text';
+import { useHasLargeText, useIsNarrow } from '@/hooks/use-layout-size';
 import { useStartRound } from '@/hooks/use-start-round';
 import { getChapterColors } from '@/theme/palette';
 import { usePalette } from '@/theme/ThemeProvider';
@@ -30,6 +30,7 @@ export function StudyModeCard({ chapterId, itemType, completion: { completedCoun
   const { t } = useTranslation();
   const startRound = useStartRound();
   const hasLargeText = useHasLargeText();
+  const isNarrow = useIsNarrow();
   const { solid, tint } = getChapterColors(usePalette(), chapterId);
   const title = t(`modes.${itemType}`);
   const status = t(itemType === 'term' ? 'chapter.seen' : 'chapter.correct', {
@@ -52,7 +53,7 @@ export function StudyModeCard({ chapterId, itemType, completion: { completedCoun
         </View>
       )}
       <Column fill gap="sm">
-        <Row spaced wrap>
+        <Row spaced wrap={!isNarrow} style={isNarrow && styles.stacked}>
           <AppText variant="strong">{title}</AppText>
           <AppText variant="caption" tone="muted">
             {status}
@@ -73,6 +74,7 @@ const styles = StyleSheet.create({
     padding: SPACING.lg,
     paddingRight: SPACING.sm,
   },
+  stacked: { flexDirection: 'column', alignItems: 'flex-start' },
   badge: {
     flexDirection: 'row',
     alignItems: 'center',

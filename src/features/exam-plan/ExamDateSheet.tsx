@@ -40,11 +40,7 @@ export function ExamDateSheet({ onClose }: { onClose(): void }) {
       onClose={onClose}
       footer={
         <>
-          {isValid ? (
-            <Notice tone="info" icon="calendar-check" message={preview} />
-          ) : (
-            <Notice tone="danger" message={t('plan.chooseFutureDate')} />
-          )}
+          {!isValid && <Notice tone="danger" message={t('plan.chooseFutureDate')} />}
           {mutation.isError && <SaveErrorNotice />}
           <Button label={t('plan.saveDate')} disabled={!isValid} onPress={() => saveDate(draftDate)} />
         </>
@@ -54,6 +50,7 @@ export function ExamDateSheet({ onClose }: { onClose(): void }) {
       <AppText variant="small" tone="muted">
         {t('plan.explanation')}
       </AppText>
+      {isValid && <Notice tone="info" icon="calendar-check" message={preview} />}
     </ModalSheet>
   );
 }

@@ -14,7 +14,7 @@ interface PlanNoticeProps {
   onChangeDate(): void;
 }
 
-/** Advice for an elapsed exam date or a high daily quota. */
+/** Advice for an elapsed exam date, a high daily quota or a review backlog. */
 export function PlanNotice({ plan, dueCount, onChangeDate }: PlanNoticeProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -32,7 +32,11 @@ export function PlanNotice({ plan, dueCount, onChangeDate }: PlanNoticeProps) {
     );
   }
 
-  if (plan.status !== 'active' || plan.dailyQuota <= HEAVY_DAILY_QUOTA || plan.remainingQuota === 0) return null;
+  if (plan.status !== 'active' || plan.dailyQuota <= HEAVY_DAILY_QUOTA || plan.remainingQuota === 0) {
+    const hasBacklog = plan.status !== 'examDay' && dueCount > HEAVY_DAILY_QUOTA;
+    return hasBacklog && <Notice tone="info" icon="timer-outline" message={t('plan.backlog')} />;
+  }
+
   const minutes = estimateStudyMinutes(dueCount + plan.remainingQuota);
   return (
     <Notice tone="warning" icon="timer-outline" message={t('plan.heavyDay', { minutes })}>

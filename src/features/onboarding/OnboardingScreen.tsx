@@ -12,6 +12,7 @@ import { SaveErrorNotice } from '@/components/Notice';
 import { Screen, ScreenBody, ScreenFooter } from '@/components/Screen';
 import { Column, Row } from '@/components/Stack';
 import { LANGUAGES, type Language } from '@/domain/language';
+import { useIsShort } from '@/hooks/use-layout-size';
 import { useTapGuard } from '@/hooks/use-tap-guard';
 import { useUpdateSettings } from '@/hooks/use-update-settings';
 import { useLanguage } from '@/i18n/LanguageProvider';
@@ -92,10 +93,11 @@ function DisclaimerStep({ onSelect }: StepProps) {
 
 function LanguageStep({ onSelect }: StepProps) {
   const { t } = useTranslation();
+  const isShort = useIsShort();
   return (
     <ScreenBody>
       <Column centered gap="xs" style={styles.languageHeader}>
-        <Brand mascotSize={156} />
+        {!isShort && <Brand mascotSize={156} />}
         <AppText role="heading" variant="heading" centered>
           {t('onboarding.chooseLanguage')}
         </AppText>

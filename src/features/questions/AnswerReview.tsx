@@ -9,6 +9,7 @@ import type { AnnotatedText, Question } from '@/domain/items';
 import { usePalette } from '@/theme/ThemeProvider';
 import { RADIUS, SPACING } from '@/theme/tokens';
 
+import { getChoiceText } from './choice-text';
 import { QuestionExplanation } from './QuestionExplanation';
 
 interface AnswerReviewProps {
@@ -20,7 +21,7 @@ interface AnswerReviewProps {
 /** An answered question: the chosen and the right choice, the explanation and the source. */
 export function AnswerReview({ question, selectedIndex, showsReadings }: AnswerReviewProps) {
   const { t } = useTranslation();
-  const { stem, choices, answerIndex } = question;
+  const { stem, answerIndex } = question;
   const isCorrect = selectedIndex === answerIndex;
   return (
     <Column gap="sm">
@@ -28,14 +29,14 @@ export function AnswerReview({ question, selectedIndex, showsReadings }: AnswerR
       <AnswerRow
         isCorrect={isCorrect}
         label={selectedIndex === null ? t('mock.notAnswered') : t('study.yourAnswer')}
-        choice={selectedIndex === null ? undefined : choices[selectedIndex]}
+        choice={selectedIndex === null ? undefined : getChoiceText(question, selectedIndex)}
         showsReadings={showsReadings}
       />
       {!isCorrect && (
         <AnswerRow
           isCorrect
           label={t('study.rightAnswer')}
-          choice={choices[answerIndex]}
+          choice={getChoiceText(question, answerIndex)}
           showsReadings={showsReadings}
         />
       )}

@@ -8,10 +8,12 @@ import { RaisedPressable } from '@/components/RaisedPressable';
 import { RubyText } from '@/components/RubyText';
 import { getPlainText } from '@/content/ruby';
 import type { AnnotatedText, Question } from '@/domain/items';
-import { JAPANESE_LABELS } from '@/i18n/japanese-labels';
+import { useIsShort } from '@/hooks/use-layout-size';
 import type { Tone } from '@/theme/palette';
 import { usePalette } from '@/theme/ThemeProvider';
 import { RADIUS, SPACING } from '@/theme/tokens';
+
+import { getTrueFalseCaption } from './choice-text';
 
 export type ChoiceStatus = 'unselected' | 'selected' | 'correct' | 'incorrect';
 
@@ -48,8 +50,7 @@ export function ChoiceButton({
   const { t } = useTranslation();
   const { tone, icon } = STATUS_APPEARANCE[status];
   const isTrueFalse = questionType === 'tf';
-  const isTrue = displayIndex === 0;
-  const caption = isTrue ? JAPANESE_LABELS.trueChoice : JAPANESE_LABELS.falseChoice;
+  const caption = getTrueFalseCaption(displayIndex);
   const label = [
     getPlainText(text),
     isTrueFalse && getPlainText(caption),
@@ -71,7 +72,11 @@ export function ChoiceButton({
       contentStyle={isTrueFalse ? styles.tile : styles.row}
       onPress={onPress}
     >
-      {isTrueFalse ? <TrueFalseMark isTrue={isTrue} /> : <CodeBadge code={String(displayIndex + 1)} tone={tone} />}
+      {isTrueFalse ? (
+        <TrueFalseMark isTrue={displayIndex === 0} />
+      ) : (
+        <CodeBadge code={String(displayIndex + 1)} tone={tone} />
+      )}
       <View importantForAccessibility="no-hide-descendants" style={!isTrueFalse && styles.text}>
         <RubyText text={isTrueFalse ? caption : text} variant="choice" showsReadings={showsReadings} />
       </View>
@@ -84,8 +89,9 @@ export function ChoiceButton({
 
 function TrueFalseMark({ isTrue }: { isTrue: boolean }) {
   const { trueMark, falseMark } = usePalette();
+  const size = useIsShort() ? 36 : 56;
   return (
-    <Svg width={56} height={56} viewBox="0 0 56 56">
+    <Svg width={size} height={size} viewBox="0 0 56 56">
       {isTrue ? (
         <Circle cx={28} cy={28} r={24} fill="none" stroke={trueMark} strokeWidth={6} />
       ) : (

@@ -59,7 +59,7 @@ export function QuestionView({ question, seed, mode, selectedIndex, showsReading
 }
 
 const styles = StyleSheet.create({
-  container: { flexGrow: 1 },
+  container: { flexGrow: 1, marginTop: SPACING.xs },
   statement: { flexGrow: 1, justifyContent: 'center', borderRadius: RADIUS.sheet },
   choiceRow: { flexDirection: 'row', gap: SPACING.md },
 });

@@ -6,7 +6,6 @@ import { RaisedPressable } from '@/components/RaisedPressable';
 import { Column, Row } from '@/components/Stack';
 import { TextField } from '@/components/TextField';
 import { REPORT_CATEGORIES, type ReportCategory } from '@/domain/mistake-report';
-import { useAnnouncement } from '@/hooks/use-announcement';
 import { SPACING } from '@/theme/tokens';
 
 import { MAX_NOTE_LENGTH } from './report-note';
@@ -19,16 +18,12 @@ export interface ReportDraft {
 interface ReportFieldsProps {
   draft: ReportDraft;
   noteLength: number;
+  isTooLong: boolean;
   onChange(draft: ReportDraft): void;
 }
 
-export function ReportFields({ draft, noteLength, onChange }: ReportFieldsProps) {
+export function ReportFields({ draft, noteLength, isTooLong, onChange }: ReportFieldsProps) {
   const { t } = useTranslation();
-  const isTooLong = noteLength > MAX_NOTE_LENGTH;
-  const hintTone = isTooLong ? 'danger' : 'muted';
-  const lengthError = isTooLong ? t('report.tooLong', { limit: MAX_NOTE_LENGTH }) : null;
-  useAnnouncement(lengthError);
-
   return (
     <>
       <Row role="radiogroup" wrap style={styles.categories}>
@@ -62,11 +57,14 @@ export function ReportFields({ draft, noteLength, onChange }: ReportFieldsProps)
         />
         <Row style={styles.hint}>
           <Column fill>
-            <AppText variant="caption" tone={hintTone}>
-              {lengthError ?? t('report.privacyHint')}
+            <AppText variant="caption" tone="muted">
+              {t('report.privacyHint')}
             </AppText>
           </Column>
-          <AppText variant="caption" tone={hintTone}>{`${noteLength}/${MAX_NOTE_LENGTH}`}</AppText>
+          <AppText
+            variant="caption"
+            tone={isTooLong ? 'danger' : 'muted'}
+          >{`${noteLength}/${MAX_NOTE_LENGTH}`}</AppText>
         </Row>
       </Column>
     </>

@@ -37,6 +37,7 @@ export function ReportSheet({ itemId, onClose }: { itemId: string; onClose(): vo
   const storedReport = reports.find(({ id }) => id === reportId);
   const note = normalizeNote(draft.noteInput);
   const noteLength = countCodePoints(note);
+  const isTooLong = noteLength > MAX_NOTE_LENGTH;
   const sheetProps = { title: t('report.title'), titleAccessory: <Chip label={itemId} /> };
 
   function sendReport(): Promise<void> {
@@ -63,11 +64,18 @@ export function ReportSheet({ itemId, onClose }: { itemId: string; onClose(): vo
         footer={
           <>
             <ReportStatus report={storedReport} />
-            <Button label={t('common.done')} onPress={() => runGuarded(onClose)} />
+            <Button
+              tone={hasFailed ? 'plain' : 'primary'}
+              label={t('common.done')}
+              onPress={() => runGuarded(onClose)}
+            />
           </>
         }
       >
-        <EmptyState pose={hasFailed ? 'thinking' : 'success'} title={t('report.thanks')} />
+        <EmptyState
+          pose={hasFailed ? 'thinking' : 'success'}
+          title={hasFailed ? t('report.notSent') : t('report.thanks')}
+        />
       </ModalSheet>
     );
   }
@@ -76,7 +84,7 @@ export function ReportSheet({ itemId, onClose }: { itemId: string; onClose(): vo
     const resumeEditing = () => setIsConfirmingDiscard(false);
     return (
       <ModalSheet title={t('report.discardTitle')} onClose={resumeEditing}>
-        <AppText tone="muted">{t('report.discardMessage')}</AppText>
+        <AppText tone="muted">{t('report.notSent')}</AppText>
         <ConfirmActions
           isDestructive
           confirmLabel={t('report.discard')}
@@ -95,18 +103,19 @@ export function ReportSheet({ itemId, onClose }: { itemId: string; onClose(): vo
       footer={
         <>
           {enqueueReport.isError && <SaveErrorNotice />}
+          {isTooLong && <Notice tone="danger" message={t('report.tooLong', { limit: MAX_NOTE_LENGTH })} />}
           {isQueueFull(reports) && (
             <Notice tone="danger" message={t('report.queueFull', { limit: MAX_UNSENT_REPORT_COUNT })} />
           )}
           <Button
             label={t('report.send')}
-            disabled={noteLength > MAX_NOTE_LENGTH || isQueueFull(reports)}
+            disabled={isTooLong || isQueueFull(reports)}
             onPress={() => runGuarded(sendReport)}
           />
         </>
       }
     >
-      <ReportFields draft={draft} noteLength={noteLength} onChange={setDraft} />
+      <ReportFields draft={draft} noteLength={noteLength} isTooLong={isTooLong} onChange={setDraft} />
       {isOnline === false && <Notice tone="info" icon="cloud-off-outline" message={t('reportStatus.offline')} />}
     </ModalSheet>
   );

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { ChapterIcon } from '@/components/ChapterIcon';
+import { RubyText } from '@/components/RubyText';
 import { Column, Row } from '@/components/Stack';
 import { getPlainText } from '@/content/ruby';
 import type { Item } from '@/domain/items';
@@ -16,9 +17,11 @@ export function DueItemRow({ item }: { item: Item }) {
   return (
     <Row testID="due-item" accessible gap="md" style={styles.row}>
       <Column fill>
-        <AppText numberOfLines={1} weight={item.type === 'term' ? 'bold' : 'regular'}>
-          {getPlainText(item.type === 'term' ? item.text : item.stem)}
-        </AppText>
+        {item.type === 'term' ? (
+          <RubyText text={item.text} variant="entry" />
+        ) : (
+          <AppText numberOfLines={1}>{getPlainText(item.stem)}</AppText>
+        )}
         <AppText variant="caption" tone="muted">{`${t(`modes.${item.type}`)} · ${chapterTitle}`}</AppText>
       </Column>
       <ChapterIcon chapterId={item.chapterId} />

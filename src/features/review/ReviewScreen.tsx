@@ -1,10 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 
+import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
 import { EmptyState } from '@/components/EmptyState';
 import { Heading } from '@/components/Heading';
 import { ListCardRow } from '@/components/ListCard';
+import { Mascot } from '@/components/Mascot';
 import { LIST_PROPS, Screen, ScreenBody } from '@/components/Screen';
 import { Column } from '@/components/Stack';
 import type { Item } from '@/domain/items';
@@ -39,9 +42,20 @@ function DueList({ learner, dueItems }: { learner: LearnerState; dueItems: Item[
         ListHeaderComponent={
           <Column gap="md" style={styles.header}>
             <Heading level="screen" title={t('tabs.Review')} />
+            <Card tone="success" style={styles.dueCard}>
+              <Column fill accessible>
+                <AppText variant="display" tone="success">
+                  {dueItems.length}
+                </AppText>
+                <AppText weight="bold" tone="success">
+                  {t('home.reviewsDue', { count: dueItems.length })}
+                </AppText>
+              </Column>
+              <Mascot pose="greeting" size={80} />
+            </Card>
             <ForecastChart forecast={calculateForecast(learner)} />
             <PractiseMistakesButton learner={learner} tone="plain" />
-            <Heading title={t('review.dueToday')} detail={t('review.itemCount', { count: dueItems.length })} />
+            <Heading title={t('review.dueToday')} />
           </Column>
         }
         renderItem={({ item, index }) => (
@@ -93,5 +107,6 @@ function NothingDue({ learner }: { learner: LearnerState }) {
 
 const styles = StyleSheet.create({
   header: { marginBottom: SPACING.md },
+  dueCard: { flexDirection: 'row', alignItems: 'center', paddingVertical: SPACING.sm },
   footer: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
 });

@@ -1,14 +1,15 @@
+import { useTranslation } from 'react-i18next';
+
 import { ModalSheet } from '@/components/ModalSheet';
 import type { Term } from '@/domain/items';
-import { useChapterTitle } from '@/hooks/use-chapter-title';
 
-import { SpeakButton } from './SpeakButton';
-import { TermDefinition, TermFooter, TermHeadword } from './TermParts';
+import { TermDefinition, TermFooter, TermHeader, TermHeadword } from './TermParts';
 
 export function TermSheet({ term, onClose }: { term: Term; onClose(): void }) {
-  const chapterTitle = useChapterTitle(term.chapterId);
+  const { t } = useTranslation();
   return (
-    <ModalSheet title={chapterTitle} titleAccessory={<SpeakButton term={term} />} onClose={onClose}>
+    <ModalSheet title={t('study.term')} onClose={onClose}>
+      <TermHeader term={term} />
       <TermHeadword term={term} />
       <TermDefinition term={term} />
       <TermFooter term={term} />

@@ -42,6 +42,7 @@ export const en = {
     chapters: 'Chapters',
     completed: '{{completed}} of {{total}}',
     termsUnit: 'terms',
+    allSeen: 'You have seen everything. Test yourself!',
   },
   plan: {
     unset: 'Set exam date',
@@ -62,6 +63,7 @@ export const en = {
     examDayTitle: 'Good luck today!',
     examDayMessage: 'Stay calm and read each question to the end.',
     elapsedMessage: 'Your exam date has passed. Taking the exam again?',
+    backlog: 'No need to finish at once. Each round is 10 items, about 5 minutes.',
   },
   chapter: {
     number: 'Chapter {{number}}',
@@ -83,6 +85,8 @@ export const en = {
     incorrect: 'Not quite',
     rightAnswer: 'Right answer',
     yourAnswer: 'Your answer',
+    term: 'Term',
+    explanation: 'Explanation',
   },
   summary: {
     title: 'Round complete',
@@ -148,6 +152,7 @@ export const en = {
     leaveTitle: 'Leave the exam?',
     leaveMessage: 'The timer keeps running. Your answers are saved, and you can come back until time runs out.',
     confirmLeave: 'Leave for now',
+    flagShort: 'Flag',
   },
   result: {
     title: 'Result',
@@ -239,7 +244,7 @@ export const en = {
     retry: 'Retry',
     delete: 'Delete',
     discardTitle: 'Discard your note?',
-    discardMessage: 'Your report has not been sent.',
+    notSent: 'Your report has not been sent.',
     discard: 'Discard',
     keepWriting: 'Keep writing',
     none: 'No reports',
@@ -271,7 +276,7 @@ export const en = {
     message: 'Nothing was deleted. Try again, or update Ashiba to the latest version.',
     startOver: 'Start over',
     confirmTitle: 'Start over?',
-    confirmMessage: 'These start again from empty: {{parts}}. If possible, a copy of the old data stays on this phone.',
+    confirmMessage: 'This resets your {{parts}}. If possible, a copy of the old data stays on this phone.',
     confirm: 'Yes, start over',
   },
   documentNames: { settings: 'settings', progress: 'study progress', mockSessions: 'mock exams', reports: 'reports' },

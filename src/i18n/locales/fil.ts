@@ -42,6 +42,7 @@ export const fil: Messages = {
     chapters: 'Mga kabanata',
     completed: '{{completed}} sa {{total}}',
     termsUnit: 'salita',
+    allSeen: 'Naaral mo na ang lahat. Subukan ang sarili!',
   },
   plan: {
     unset: 'Kailan ang exam?',
@@ -60,6 +61,7 @@ export const fil: Messages = {
     examDayTitle: 'Kaya mo iyan!',
     examDayMessage: 'Kalma lang at basahin nang buo ang bawat tanong.',
     elapsedMessage: 'Lumipas na ang petsa ng exam mo. Mag-e-exam ka ba ulit?',
+    backlog: 'Hindi kailangang tapusin agad. 10 item bawat round, mga 5 minuto.',
   },
   chapter: {
     number: 'Kabanata {{number}}',
@@ -81,6 +83,8 @@ export const fil: Messages = {
     incorrect: 'Hindi tama',
     rightAnswer: 'Tamang sagot',
     yourAnswer: 'Sagot mo',
+    term: 'Salita',
+    explanation: 'Paliwanag',
   },
   summary: {
     title: 'Tapos ang round',
@@ -143,6 +147,7 @@ export const fil: Messages = {
     leaveTitle: 'Umalis sa exam?',
     leaveMessage: 'Tuloy ang oras. Naka-save ang mga sagot mo, at puwede kang bumalik habang may oras pa.',
     confirmLeave: 'Umalis muna',
+    flagShort: 'I-flag',
   },
   result: {
     title: 'Resulta',
@@ -232,7 +237,7 @@ export const fil: Messages = {
     retry: 'Ipadala ulit',
     delete: 'Burahin',
     discardTitle: 'Itapon ang note mo?',
-    discardMessage: 'Hindi pa naipapadala ang report mo.',
+    notSent: 'Hindi pa naipapadala ang report mo.',
     discard: 'Itapon',
     keepWriting: 'Ituloy ang pagsulat',
     none: 'Walang report',

@@ -42,6 +42,7 @@ export const id: Messages = {
     chapters: 'Bab',
     completed: '{{completed}} dari {{total}}',
     termsUnit: 'istilah',
+    allSeen: 'Semua sudah dipelajari. Uji diri Anda!',
   },
   plan: {
     unset: 'Atur tanggal ujian',
@@ -60,6 +61,7 @@ export const id: Messages = {
     examDayTitle: 'Semoga lulus!',
     examDayMessage: 'Tetap tenang dan baca setiap soal sampai habis.',
     elapsedMessage: 'Tanggal ujian Anda sudah lewat. Akan ikut ujian lagi?',
+    backlog: 'Tidak perlu selesai sekaligus. Satu putaran berisi 10 materi, sekitar 5 menit.',
   },
   chapter: {
     number: 'Bab {{number}}',
@@ -81,6 +83,8 @@ export const id: Messages = {
     incorrect: 'Belum tepat',
     rightAnswer: 'Jawaban benar',
     yourAnswer: 'Jawaban Anda',
+    term: 'Istilah',
+    explanation: 'Pembahasan',
   },
   summary: {
     title: 'Putaran selesai',
@@ -143,6 +147,7 @@ export const id: Messages = {
     leaveTitle: 'Keluar dari ujian?',
     leaveMessage: 'Waktu tetap berjalan. Jawaban tersimpan, dan Anda bisa kembali sebelum waktu habis.',
     confirmLeave: 'Keluar dulu',
+    flagShort: 'Tandai',
   },
   result: {
     title: 'Hasil',
@@ -232,7 +237,7 @@ export const id: Messages = {
     retry: 'Kirim ulang',
     delete: 'Hapus',
     discardTitle: 'Buang catatan ini?',
-    discardMessage: 'Laporan Anda belum dikirim.',
+    notSent: 'Laporan Anda belum dikirim.',
     discard: 'Buang',
     keepWriting: 'Lanjut menulis',
     none: 'Belum ada laporan',

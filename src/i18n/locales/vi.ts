@@ -42,6 +42,7 @@ export const vi: Messages = {
     chapters: 'Các chương',
     completed: '{{completed}} trên {{total}}',
     termsUnit: 'từ',
+    allSeen: 'Bạn đã học hết. Hãy thử sức nhé!',
   },
   plan: {
     unset: 'Đặt ngày thi',
@@ -60,6 +61,7 @@ export const vi: Messages = {
     examDayTitle: 'Chúc bạn thi tốt!',
     examDayMessage: 'Hãy bình tĩnh và đọc hết từng câu hỏi.',
     elapsedMessage: 'Ngày thi của bạn đã qua. Bạn có thi lần nữa không?',
+    backlog: 'Không cần học hết một lúc. Mỗi lượt có 10 mục, khoảng 5 phút.',
   },
   chapter: {
     number: 'Chương {{number}}',
@@ -81,6 +83,8 @@ export const vi: Messages = {
     incorrect: 'Chưa đúng',
     rightAnswer: 'Đáp án đúng',
     yourAnswer: 'Bạn chọn',
+    term: 'Từ vựng',
+    explanation: 'Giải thích',
   },
   summary: {
     title: 'Xong một lượt',
@@ -143,6 +147,7 @@ export const vi: Messages = {
     leaveTitle: 'Rời bài thi?',
     leaveMessage: 'Đồng hồ vẫn chạy. Câu trả lời đã được lưu và bạn có thể quay lại trước khi hết giờ.',
     confirmLeave: 'Tạm rời bài thi',
+    flagShort: 'Đánh dấu',
   },
   result: {
     title: 'Kết quả',
@@ -231,7 +236,7 @@ export const vi: Messages = {
     retry: 'Gửi lại',
     delete: 'Xóa',
     discardTitle: 'Bỏ ghi chú này?',
-    discardMessage: 'Báo lỗi của bạn chưa được gửi.',
+    notSent: 'Báo lỗi của bạn chưa được gửi.',
     discard: 'Bỏ ghi chú',
     keepWriting: 'Viết tiếp',
     none: 'Chưa có báo lỗi',

@@ -11,11 +11,8 @@ import { getPlainText } from '@/content/ruby';
 import type { Chapter, Item } from '@/domain/items';
 import { calculateCompletion, type Completion } from '@/domain/statistics';
 import { useChapterTitle } from '@/hooks/use-chapter-title';
-import { useHasLargeText } from '@/hooks/use-has-large-text';
+import { useHasLargeText, useIsNarrow } from '@/hooks/use-layout-size';
 import { RADIUS, SPACING } from '@/theme/tokens';
-
-/** Below this window width, a half-width tile is too narrow for the counts beside the ring. */
-const MIN_INLINE_COUNTS_WIDTH = 355;
 
 interface ChapterTileProps {
   chapter: Chapter;
@@ -27,8 +24,9 @@ export function ChapterTile({ chapter, completedIds }: ChapterTileProps) {
   const navigation = useNavigation();
   const title = useChapterTitle(chapter.id);
   const hasLargeText = useHasLargeText();
-  const { width, fontScale } = useWindowDimensions();
-  const areCountsInline = hasLargeText || width / fontScale >= MIN_INLINE_COUNTS_WIDTH;
+  const isNarrow = useIsNarrow();
+  const { width } = useWindowDimensions();
+  const areCountsInline = hasLargeText || !isNarrow;
   const getCompletion = (items: readonly Item[]): Completion =>
     calculateCompletion(filterByChapter(items, chapter.id), completedIds);
   const counts = [

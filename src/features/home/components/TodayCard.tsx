@@ -9,13 +9,13 @@ import { Card } from '@/components/Card';
 import { ChipButton } from '@/components/Chip';
 import { Mascot } from '@/components/Mascot';
 import { Column, Row } from '@/components/Stack';
-import { calculateExamPlan, type ExamPlan } from '@/domain/exam-plan';
+import { calculateExamPlan, listUnseenItems, type ExamPlan } from '@/domain/exam-plan';
 import type { LearnerState } from '@/domain/learner-state';
 import { listDueItems, listMistakes } from '@/domain/review-queue';
 import { ExamDateSheet } from '@/features/exam-plan/ExamDateSheet';
 import { PlanNotice } from '@/features/exam-plan/PlanNotice';
 import { LearnMoreButton, PractiseMistakesButton } from '@/features/study/components/RoundButtons';
-import { useHasLargeText } from '@/hooks/use-has-large-text';
+import { useHasLargeText } from '@/hooks/use-layout-size';
 import { useStartRound } from '@/hooks/use-start-round';
 import { RADIUS, SPACING } from '@/theme/tokens';
 
@@ -39,6 +39,7 @@ export function TodayCard({ learner }: { learner: LearnerState }) {
   const hasItems = dueCount + newCount > 0;
   const isExamDay = plan.status === 'examDay';
   const isPlanComplete = plan.status === 'active' && !hasItems;
+  const emptyText = listUnseenItems(learner).length > 0 ? t('home.nothingDue') : t('home.allSeen');
 
   function renderAction() {
     if (isExamDay && listMistakes(learner).length > 0)
@@ -51,8 +52,8 @@ export function TodayCard({ learner }: { learner: LearnerState }) {
 
   function renderStatus() {
     if (isExamDay) return <Message title={t('plan.examDayTitle')} detail={t('plan.examDayMessage')} />;
-    if (isPlanComplete) return <Message title={t('plan.done')} detail={t('home.nothingDue')} />;
-    if (!hasItems) return <Message title={t('home.nothingDue')} />;
+    if (isPlanComplete) return <Message title={t('plan.done')} detail={emptyText} />;
+    if (!hasItems) return <Message title={emptyText} />;
     return (
       <Row gap="xl" wrap={hasLargeText} style={styles.counts}>
         <Count value={dueCount} label={t('home.reviewsDue', { count: dueCount })} />

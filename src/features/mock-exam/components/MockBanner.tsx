@@ -8,7 +8,7 @@ import { RaisedPressable } from '@/components/RaisedPressable';
 import { Column } from '@/components/Stack';
 import { toLocalDate, type LocalDate } from '@/domain/local-date';
 import { useDocument } from '@/hooks/use-document';
-import { useHasLargeText } from '@/hooks/use-has-large-text';
+import { useHasLargeText } from '@/hooks/use-layout-size';
 import { RADIUS, SPACING } from '@/theme/tokens';
 
 import { Countdown } from './Countdown';

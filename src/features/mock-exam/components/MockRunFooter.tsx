@@ -5,7 +5,7 @@ import { Button } from '@/components/Button';
 import { SaveErrorNotice } from '@/components/Notice';
 import { ScreenFooter } from '@/components/Screen';
 import { Row } from '@/components/Stack';
-import { useHasLargeText } from '@/hooks/use-has-large-text';
+import { useHasLargeText } from '@/hooks/use-layout-size';
 
 import type { MockRun } from '../use-mock-run';
 

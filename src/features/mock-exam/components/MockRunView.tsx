@@ -13,6 +13,7 @@ import { FuriganaToggle } from '@/features/questions/FuriganaToggle';
 import { QuestionView } from '@/features/questions/QuestionView';
 import { useFurigana } from '@/features/questions/use-furigana';
 import { useAnnouncement } from '@/hooks/use-announcement';
+import { useIsNarrow } from '@/hooks/use-layout-size';
 import { useScrollReset } from '@/hooks/use-scroll-reset';
 import { SPACING } from '@/theme/tokens';
 
@@ -26,6 +27,7 @@ export function MockRunView({ session }: { session: MockSession }) {
   const { t } = useTranslation();
   const entries = listEntries(session);
   const run = useMockRun(entries);
+  const isNarrow = useIsNarrow();
   const furigana = useFurigana();
   const scrollRef = useScrollReset(String(run.entryIndex));
   const entry = entries[run.entryIndex];
@@ -58,6 +60,7 @@ export function MockRunView({ session }: { session: MockSession }) {
                 role="switch"
                 aria-checked={entry.isFlagged}
                 aria-label={t('mock.flag')}
+                label={isNarrow ? undefined : t('mock.flagShort')}
                 icon={entry.isFlagged ? 'flag' : 'flag-outline'}
                 tone={entry.isFlagged ? 'accent' : 'muted'}
                 onPress={() => run.toggleFlag(entry)}

@@ -15,7 +15,7 @@ import {
   PASS_SCORE,
   type MockSession,
 } from '@/domain/mock-session';
-import { useHasLargeText } from '@/hooks/use-has-large-text';
+import { useHasLargeText } from '@/hooks/use-layout-size';
 import { useStoreMutation } from '@/hooks/use-store-mutation';
 
 import { startMock } from '../mock-actions';

@@ -8,7 +8,7 @@ import { Mascot } from '@/components/Mascot';
 import { ProgressBar } from '@/components/ProgressBar';
 import { Column, Row } from '@/components/Stack';
 import { PASS_PERCENT, type MockSession } from '@/domain/mock-session';
-import { useHasLargeText } from '@/hooks/use-has-large-text';
+import { useHasLargeText } from '@/hooks/use-layout-size';
 import { formatDecimal } from '@/i18n/format';
 import { useLanguage } from '@/i18n/LanguageProvider';
 import { usePalette } from '@/theme/ThemeProvider';

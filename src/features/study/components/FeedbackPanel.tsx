@@ -3,7 +3,7 @@ import { Animated, StyleSheet, View, type LayoutChangeEvent } from 'react-native
 
 import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
-import { Row } from '@/components/Stack';
+import { Column, Row } from '@/components/Stack';
 import type { Question } from '@/domain/items';
 import { QuestionExplanation } from '@/features/questions/QuestionExplanation';
 import { ReportButton } from '@/features/reports/ReportButton';
@@ -11,6 +11,8 @@ import { useAnimatedTransition } from '@/hooks/use-animated-transition';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { usePalette } from '@/theme/ThemeProvider';
 import { RADIUS, SPACING } from '@/theme/tokens';
+
+import { RightAnswerText } from './RightAnswerText';
 
 interface FeedbackPanelProps {
   question: Question;
@@ -39,7 +41,10 @@ export function FeedbackPanel({ question, isCorrect, onLayout }: FeedbackPanelPr
           </Row>
           <ReportButton itemId={question.id} linkTone={tone} />
         </Row>
-        <QuestionExplanation question={question} chipTone="plain" />
+        <Column gap="xs">
+          {!isCorrect && <RightAnswerText question={question} tone="plain" />}
+          <QuestionExplanation question={question} chipTone="plain" />
+        </Column>
       </Animated.View>
     </View>
   );

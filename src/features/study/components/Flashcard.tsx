@@ -2,13 +2,11 @@ import { useLayoutEffect, useState } from 'react';
 import { Animated, Easing, Pressable, StyleSheet } from 'react-native';
 
 import { Card } from '@/components/Card';
-import { ChapterChip } from '@/components/ChapterChip';
-import { Column, Row } from '@/components/Stack';
+import { Column } from '@/components/Stack';
 import type { Term } from '@/domain/items';
-import { SpeakButton } from '@/features/terms/SpeakButton';
-import { TermDefinition, TermFooter, TermHeadword } from '@/features/terms/TermParts';
+import { TermDefinition, TermFooter, TermHeader, TermHeadword } from '@/features/terms/TermParts';
 import { useIsMotionReduced } from '@/theme/ThemeProvider';
-import { DURATION_MS, RADIUS, TOUCH_TARGET_SIZE } from '@/theme/tokens';
+import { DURATION_MS, RADIUS } from '@/theme/tokens';
 
 interface FlashcardProps {
   term: Term;
@@ -30,10 +28,7 @@ export function Flashcard({ term, isFlipped, onFlip }: FlashcardProps) {
         onPress={isFlipped ? undefined : onFlip}
       >
         <Card style={styles.card}>
-          <Row spaced style={styles.header}>
-            <ChapterChip chapterId={term.chapterId} />
-            <SpeakButton key={term.id} term={term} />
-          </Row>
+          <TermHeader term={term} />
           <Column gap="lg" style={styles.content}>
             <TermHeadword term={term} />
             {isFlipped && <TermDefinition term={term} />}
@@ -62,6 +57,5 @@ function useFlipRotation(isFlipped: boolean): Animated.AnimatedInterpolation<str
 const styles = StyleSheet.create({
   grow: { flexGrow: 1 },
   card: { flexGrow: 1, borderRadius: RADIUS.sheet },
-  header: { minHeight: TOUCH_TARGET_SIZE },
   content: { flexGrow: 1, justifyContent: 'center' },
 });

@@ -7,7 +7,7 @@ import { SaveErrorNotice } from '@/components/Notice';
 import { ScreenBody, ScreenFooter } from '@/components/Screen';
 import { Row } from '@/components/Stack';
 import type { Term } from '@/domain/items';
-import { useHasLargeText } from '@/hooks/use-has-large-text';
+import { useHasLargeText } from '@/hooks/use-layout-size';
 import { useScrollReset } from '@/hooks/use-scroll-reset';
 import { SPACING, TOUCH_TARGET_SIZE } from '@/theme/tokens';
 

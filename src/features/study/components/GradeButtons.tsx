@@ -5,7 +5,7 @@ import { AppText } from '@/components/AppText';
 import { Icon, type IconName } from '@/components/Icon';
 import { RaisedPressable } from '@/components/RaisedPressable';
 import { GRADES, type Grade, type GradeName } from '@/domain/sm2';
-import { useHasLargeText } from '@/hooks/use-has-large-text';
+import { useHasLargeText } from '@/hooks/use-layout-size';
 import type { Tone } from '@/theme/palette';
 import { SPACING } from '@/theme/tokens';
 

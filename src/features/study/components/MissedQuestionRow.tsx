@@ -1,42 +1,39 @@
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
-import { AppText } from '@/components/AppText';
-import { ChapterIcon } from '@/components/ChapterIcon';
 import { Icon } from '@/components/Icon';
 import { ModalSheet } from '@/components/ModalSheet';
 import { PressableRow } from '@/components/PressableRow';
-import { Column, Row } from '@/components/Stack';
+import { RubyText } from '@/components/RubyText';
+import { Column } from '@/components/Stack';
 import { getPlainText } from '@/content/ruby';
 import type { Question } from '@/domain/items';
 import { AnswerReview } from '@/features/questions/AnswerReview';
-import { useChapterTitle } from '@/hooks/use-chapter-title';
 import { useDocument } from '@/hooks/use-document';
+
+import { RightAnswerText } from './RightAnswerText';
 
 /** A list row that opens the question's answer and explanation. */
 export function MissedQuestionRow({ question, selectedIndex }: { question: Question; selectedIndex: number | null }) {
+  const { t } = useTranslation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const chapterTitle = useChapterTitle(question.chapterId);
   const { furiganaDefault } = useDocument('settings');
-  const stem = getPlainText(question.stem);
   return (
     <>
       <PressableRow
         testID="missed-question"
-        aria-label={stem}
+        aria-label={getPlainText(question.stem)}
         accessibilityLanguage="ja"
         onPress={() => setIsSheetOpen(true)}
       >
-        <Column fill gap="xs">
-          <AppText numberOfLines={2}>{stem}</AppText>
-          <Row gap="xs">
-            <Icon name="check-circle" size={16} tone="success" />
-            <AppText tone="success">{getPlainText(question.choices[question.answerIndex] ?? '')}</AppText>
-          </Row>
+        <Column fill gap="sm" importantForAccessibility="no-hide-descendants">
+          <RubyText text={question.stem} variant="compact" showsReadings={furiganaDefault} />
+          <RightAnswerText question={question} tone="success" />
         </Column>
-        <ChapterIcon chapterId={question.chapterId} />
+        <Icon name="chevron-right" />
       </PressableRow>
       {isSheetOpen && (
-        <ModalSheet title={chapterTitle} onClose={() => setIsSheetOpen(false)}>
+        <ModalSheet title={t('study.explanation')} onClose={() => setIsSheetOpen(false)}>
           <AnswerReview question={question} selectedIndex={selectedIndex} showsReadings={furiganaDefault} />
         </ModalSheet>
       )}

@@ -11,7 +11,7 @@ import { FuriganaToggle } from '@/features/questions/FuriganaToggle';
 import { QuestionView } from '@/features/questions/QuestionView';
 import type { FuriganaState } from '@/features/questions/use-furigana';
 import { ReportButton } from '@/features/reports/ReportButton';
-import { useHasLargeText } from '@/hooks/use-has-large-text';
+import { useHasLargeText } from '@/hooks/use-layout-size';
 import { useScrollReset } from '@/hooks/use-scroll-reset';
 import { useIsMotionReduced } from '@/theme/ThemeProvider';
 

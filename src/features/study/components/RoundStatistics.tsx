@@ -8,7 +8,7 @@ import { listUnseenItems } from '@/domain/exam-plan';
 import type { LearnerState } from '@/domain/learner-state';
 import { listTodayItems } from '@/domain/review-queue';
 import { calculateStreak } from '@/domain/statistics';
-import { useHasLargeText } from '@/hooks/use-has-large-text';
+import { useHasLargeText } from '@/hooks/use-layout-size';
 import type { Tone } from '@/theme/palette';
 import { SPACING } from '@/theme/tokens';
 
