@@ -44,6 +44,7 @@ test('a double tap on a navigator cell does not select the choice behind the she
   const questionIds = QUESTIONS.filter(({ type }) => type === 'tf')
     .slice(0, 30)
     .map(({ id }) => id);
+  await page.emulateMedia({ reducedMotion: 'reduce' });
   await page.clock.install();
   await app.launchWith({
     ...app.createSample('new'),
@@ -51,12 +52,12 @@ test('a double tap on a navigator cell does not select the choice behind the she
   });
   await app.tapControl('Mock exam running');
   await app.tapControl('All questions');
-  const cell = app.findControl('26');
-  await cell.hover();
   // With timers paused, a slow machine cannot extend the gap between the taps past the timeout.
   await page.clock.pauseAt(Date.now() + 10_000);
+  const { x, y } = await app.findControl('26').boundingBox();
 
-  await cell.click({ force: true, clickCount: 2, delay: 40 });
+  await page.mouse.click(x + 20, y + 20);
+  await page.mouse.click(x + 20, y + 20);
   await page.clock.resume();
 
   await app.expectText('Question 26/30');
