@@ -40,6 +40,9 @@ export const HOME_SCENARIOS: Record<string, Scenario> = {
     await inspectState('home-exam-day');
     await app.launch({ days: '14' });
     await inspectState('home-exam-elapsed');
+    await app.tapControl(app.t('plan.clearDate'));
+    await app.expectText(app.t('plan.backlog'));
+    await inspectState('home-backlog');
   },
 
   async 'completed day'(app, inspectState) {

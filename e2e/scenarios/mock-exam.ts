@@ -50,5 +50,14 @@ export const MOCK_EXAM_SCENARIOS: Record<string, Scenario> = {
     await app.tapControl(app.t('result.reviewAnswers'));
     await app.tapControl(app.t('answers.wrong'), 'radio');
     await inspectState('mock-answers');
+
+    const completedSession: MockSession = { ...createScoredSession(30, Date.now() - 30 * 60_000), state: 'running' };
+    await app.launchWith({ ...app.createSample('new'), mockSessions: [completedSession] });
+    for (const key of ['mock.running', 'mock.submit', 'mock.confirmSubmit'] as const) await app.tapControl(app.t(key));
+    await app.expectText(app.t('result.byChapter'));
+    await inspectState('mock-result-celebration');
+    await app.tapControl(app.t('result.reviewAnswers'));
+    await app.tapControl(app.t('answers.wrong'), 'radio');
+    await inspectState('mock-answers-empty');
   },
 };

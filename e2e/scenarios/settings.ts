@@ -41,6 +41,9 @@ export const SETTINGS_SCENARIOS: Record<string, Scenario> = {
     await app.page.getByRole('textbox').fill('足場 '.repeat(170));
     await inspectState('report-too-long');
     await app.page.getByRole('textbox').fill('建地 = たてじ?');
+    await app.tapControl(app.t('common.close'));
+    await inspectState('report-discard');
+    await app.tapControl(app.t('report.keepWriting'));
     await app.tapControl(app.t('report.send'));
     await inspectState('report-queued');
     await app.page.context().setOffline(false);
