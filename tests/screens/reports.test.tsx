@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import {
   advanceTime,
@@ -116,6 +117,17 @@ describe('the queue', () => {
     expect(await readReports()).toMatchObject([{ status: 'sent', failedAttemptCount: 1 }]);
     expect(services.api.reports.size).toBe(1);
   });
+});
+
+test('the report list does not announce the status of a waiting report', async () => {
+  services.api.behavior = 'drop';
+  await launchOnboardedApp({ reports: [createReport()] });
+  await openTab('Settings');
+  jest.mocked(AccessibilityInfo.announceForAccessibility).mockClear();
+  await tapButtons('My reports');
+
+  expect(screen.getByText(/will try sending again/)).toBeOnTheScreen();
+  expect(AccessibilityInfo.announceForAccessibility).not.toHaveBeenCalled();
 });
 
 describe('a failed report', () => {

@@ -8,6 +8,14 @@ import type { MistakeReport } from '@/domain/mistake-report';
 import { useEnqueueReport, useIsFlushing, useIsOnline } from './queries';
 import { requeueReport } from './report-queue';
 
+const STATUS_APPEARANCE = {
+  offline: { tone: 'info', icon: 'cloud-off-outline' },
+  sending: { tone: 'info', icon: 'cloud-upload-outline' },
+  waiting: { tone: 'info', icon: 'cloud-upload-outline' },
+  sent: { tone: 'success', icon: 'check-circle' },
+  failed: { tone: 'danger', icon: 'alert-circle-outline' },
+} as const;
+
 interface ReportStatusProps extends PropsWithChildren {
   report: MistakeReport;
   isSilent?: boolean;
@@ -20,31 +28,30 @@ export function ReportStatus({ report, isSilent, children }: ReportStatusProps) 
   const isFlushing = useIsFlushing();
   const enqueueReport = useEnqueueReport();
 
-  if (report.status === 'sent')
-    return <Notice isSilent={isSilent} tone="success" icon="check-circle" message={t('reportStatus.sent')} />;
-  if (report.status === 'failed') {
-    return (
-      <>
-        <Notice isSilent={isSilent} tone="danger" message={t('reportStatus.failed')}>
-          <TextButton
-            tone="danger"
-            icon="replay"
-            label={t('report.retry')}
-            onPress={() => enqueueReport.mutate((reports) => requeueReport(reports, report.id))}
-          />
-          {children}
-        </Notice>
-        {enqueueReport.isError && <SaveErrorNotice />}
-      </>
-    );
+  function getDisplayStatus(): keyof typeof STATUS_APPEARANCE {
+    if (report.status !== 'queued') return report.status;
+    if (!isOnline) return 'offline';
+    return isFlushing ? 'sending' : 'waiting';
   }
-  if (!isOnline)
-    return <Notice isSilent={isSilent} tone="info" icon="cloud-off-outline" message={t('reportStatus.offline')} />;
+
+  const status = getDisplayStatus();
+  const hasFailed = status === 'failed';
   return (
-    <Notice
-      tone="info"
-      icon="cloud-upload-outline"
-      message={t(isFlushing ? 'reportStatus.sending' : 'reportStatus.waiting')}
-    />
+    <>
+      <Notice {...STATUS_APPEARANCE[status]} isSilent={isSilent} message={t(`reportStatus.${status}`)}>
+        {hasFailed && (
+          <>
+            <TextButton
+              tone="danger"
+              icon="replay"
+              label={t('report.retry')}
+              onPress={() => enqueueReport.mutate((reports) => requeueReport(reports, report.id))}
+            />
+            {children}
+          </>
+        )}
+      </Notice>
+      {hasFailed && enqueueReport.isError && <SaveErrorNotice />}
+    </>
   );
 }
