@@ -3,7 +3,7 @@ import type { Progress } from '@/domain/progress';
 import { getReminderTime } from '@/domain/reminder-time';
 import type { AppServices } from '@/hooks/use-services';
 import { MESSAGES } from '@/i18n/create-i18n';
-import type { DocumentStore } from '@/storage/document-store';
+import { updateSettings } from '@/storage/update-settings';
 
 const REMINDER_DAY_COUNT = 7;
 
@@ -30,8 +30,8 @@ export async function syncReminders({
   if (today in studyDays) await reminders.cancel(today);
 
   const isGranted = (await reminders.getPermission()) === 'granted';
-  if (reminderOn && !isGranted) await storeReminderState(store, { reminderOn: false, notificationsDenied: true });
-  if (notificationsDenied && isGranted) await storeReminderState(store, { reminderOn, notificationsDenied: false });
+  if (reminderOn && !isGranted) await updateSettings(store, { reminderOn: false, notificationsDenied: true });
+  if (notificationsDenied && isGranted) await updateSettings(store, { reminderOn, notificationsDenied: false });
 
   await reminders.cancelAll();
   if (!reminderOn || !isGranted) return;
@@ -46,12 +46,5 @@ export async function setReminderEnabled(
   isEnabled: boolean,
 ): Promise<void> {
   const notificationsDenied = isEnabled && (await reminders.requestPermission()) === 'denied';
-  await storeReminderState(store, { reminderOn: isEnabled && !notificationsDenied, notificationsDenied });
-}
-
-function storeReminderState(
-  store: DocumentStore,
-  state: { reminderOn: boolean; notificationsDenied: boolean },
-): Promise<void> {
-  return store.update('settings', (settings) => ({ ...settings, ...state }));
+  await updateSettings(store, { reminderOn: isEnabled && !notificationsDenied, notificationsDenied });
 }
