@@ -46,3 +46,10 @@ test('a value that the platform cannot read can still be cleared', async () => {
 
   expect(await store.read('reports')).toEqual([]);
 });
+
+test('a stored day that does not exist fails validation', async () => {
+  const data = { reviewStates: {}, attempts: [], studyDays: { '2027-02-31': 1 } };
+  const storage = createMemoryStorage([['ashiba.progress', JSON.stringify({ schemaVersion: 1, data })]]);
+
+  await expect(openStore(storage).read('progress')).rejects.toThrow('ashiba.progress');
+});

@@ -25,7 +25,7 @@ const SCHEMA_VERSION = 1;
 
 const countSchema = z.number().int().nonnegative();
 const timestampSchema = z.number();
-const localDateSchema = z.string().regex(/^\d{4}-(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])$/);
+const localDateSchema = z.string().date();
 
 const SCHEMAS: { [Name in DocumentName]: z.ZodType<Documents[Name]> } = {
   settings: z.object({
@@ -34,7 +34,7 @@ const SCHEMAS: { [Name in DocumentName]: z.ZodType<Documents[Name]> } = {
     furiganaDefault: z.boolean(),
     reminderOn: z.boolean(),
     notificationsDenied: z.boolean(),
-    examDate: z.nullable(z.string().date()),
+    examDate: z.nullable(localDateSchema),
     examDateSetAt: z.nullable(timestampSchema),
   }),
   progress: z.object({
