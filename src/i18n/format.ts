@@ -12,11 +12,12 @@ const DATE_FORMATS = {
 const dateFormatters: Record<string, Intl.DateTimeFormat> = {};
 
 export function formatDate(date: Date, format: keyof typeof DATE_FORMATS, language: Language): string {
-  const formatter = (dateFormatters[`${language}:${format}`] ??= new Intl.DateTimeFormat(
-    LOCALE_TAGS[language],
-    DATE_FORMATS[format],
-  ));
-  return formatter.format(date);
+  const formatter = (dateFormatters[`${language}:${format}`] ??= new Intl.DateTimeFormat(LOCALE_TAGS[language], {
+    ...DATE_FORMATS[format],
+    timeZone: 'UTC',
+  }));
+  // A formatter retains its time zone when the device's changes, so it receives the local calendar day as a UTC date.
+  return formatter.format(Date.UTC(date.getFullYear(), date.getMonth(), date.getDate()));
 }
 
 /** Formats `value` with at most one fraction digit. */
