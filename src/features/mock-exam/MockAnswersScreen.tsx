@@ -81,7 +81,7 @@ export function MockAnswersScreen({ route }: StaticScreenProps<{ sessionId: stri
 function AnswerCard({ entry, showsReadings }: { entry: MockEntry; showsReadings: boolean }) {
   const { t } = useTranslation();
   return (
-    <Card testID="answer-card" style={styles.card}>
+    <Card style={styles.card}>
       <Row style={styles.cardHeader}>
         <Row fill wrap>
           <AppText role="heading" variant="label" tone="muted">
