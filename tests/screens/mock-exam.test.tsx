@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { createScoredSession } from '../../dev/sample-progress';
 import {
@@ -47,6 +48,18 @@ describe('a running mock', () => {
     expect(screen.getByText('2 flagged')).toBeOnTheScreen();
   });
 
+  test('re-renders only the timer on a tick', async () => {
+    const listHostElements = (root) => root.findAll(({ type }) => typeof type === 'string');
+    const previousProps = new Set(listHostElements(screen.root).map(({ props }) => props));
+    const countRenderedElements = (root) =>
+      listHostElements(root).filter(({ props }) => !previousProps.has(props)).length;
+
+    await advanceTime(1250);
+
+    expect(screen.getByText('59:59')).toBeOnTheScreen();
+    expect(countRenderedElements(screen.root)).toBe(countRenderedElements(screen.getByRole('timer')));
+  });
+
   test('counts time in the background', async () => {
     await resumeApp(getTimeAtMinute(25));
     await advanceTime(250);
@@ -76,6 +89,21 @@ describe('a running mock', () => {
     await advanceTime(250);
 
     expect(screen.getByRole('timer')).toHaveAccessibleName('Only 05:00 left');
+  });
+
+  test('announces the last 5 minutes once', async () => {
+    jest.mocked(AccessibilityInfo.announceForAccessibility).mockClear();
+    await resumeApp(getTimeAtMinute(55));
+    await advanceTime(250);
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledTimes(1);
+  });
+
+  test('shows the current time on the start screen after leaving', async () => {
+    await resumeApp(getTimeAtMinute(25));
+    await tapButtons('Close', 'Leave for now');
+
+    expect(screen.getByRole('timer')).toHaveAccessibleName(/35:00/);
   });
 
   test('shows the result when time runs out during the confirmation', async () => {

@@ -1,4 +1,5 @@
-import { useEffect, useState } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -26,13 +27,18 @@ export function Countdown({ session: { endsAt, lastObservedAt } }: { session: Mo
   const tone = isEnding ? 'destructive' : 'plain';
   const time = formatCountdown(seconds);
 
-  useEffect(() => {
-    const intervalId = setInterval(() => {
-      const currentSeconds = toSeconds(calculateRemainingMs({ endsAt, lastObservedAt }, getCurrentTime()));
-      setSeconds((previousSeconds) => Math.min(previousSeconds, currentSeconds));
-    }, POLL_INTERVAL_MS);
-    return () => clearInterval(intervalId);
-  }, [endsAt, lastObservedAt, getCurrentTime]);
+  // Home and the start screen stay mounted under the exam, and their countdowns must neither tick nor announce.
+  useFocusEffect(
+    useCallback(() => {
+      const updateSeconds = () => {
+        const currentSeconds = toSeconds(calculateRemainingMs({ endsAt, lastObservedAt }, getCurrentTime()));
+        setSeconds((previousSeconds) => Math.min(previousSeconds, currentSeconds));
+      };
+      updateSeconds();
+      const intervalId = setInterval(updateSeconds, POLL_INTERVAL_MS);
+      return () => clearInterval(intervalId);
+    }, [endsAt, lastObservedAt, getCurrentTime]),
+  );
 
   useAnnouncement(isEnding ? t('mock.lastMinutes') : null);
 
