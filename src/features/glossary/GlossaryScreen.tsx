@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useDeferredValue, useLayoutEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SectionList, StyleSheet } from 'react-native';
 
@@ -79,10 +79,16 @@ function TermList({ terms, query }: { terms: readonly Term[]; query: string }) {
   const sections = useMemo(() => groupByKanaRow(terms), [terms]);
   const searchTerms = useMemo(() => createTermSearch(terms, language), [terms, language]);
   const matches = searchTerms(query);
+  const listRef = useRef<SectionList<Term>>(null);
+
+  useLayoutEffect(() => {
+    listRef.current?.getScrollResponder()?.scrollTo({ y: 0, animated: false });
+  }, [query]);
 
   return (
     <SectionList
       {...LIST_PROPS}
+      ref={listRef}
       testID={`results-for-${query}`}
       keyboardDismissMode="on-drag"
       stickySectionHeadersEnabled={false}
