@@ -8,7 +8,7 @@ import { AppPage } from './support/app-page';
 
 /** The calendar is the stand-in for the native date picker. */
 const CONTROL_SELECTOR =
-  ':is([role=button], [role=radio], [role=switch], [role=tab], input, textarea):not([data-testid=calendar] *):visible';
+  ':is([role=button], [role=radio], [role=switch], [role=tab], input, textarea):not([data-testid=calendar] *)';
 
 test.use({ viewport: { width: 320, height: 568 }, contextOptions: { reducedMotion: 'reduce' } });
 
@@ -28,11 +28,14 @@ for (const [scenarioName, runScenario] of Object.entries(SCENARIOS)) {
 
   test(`${scenarioName}: every control has a 48-point target`, async ({ page }) => {
     await runScenario(new AppPage(page, 'en'), async (stateName) => {
+      // Visibility is checked in the callback: a list can unmount a row between the selector match and the callback.
       const controls = await page.locator(CONTROL_SELECTOR).evaluateAll((nodes) =>
-        nodes.map((node) => ({
-          label: node.ariaLabel ?? node.textContent,
-          size: Math.min(node.offsetWidth, node.offsetHeight),
-        })),
+        nodes
+          .filter((node) => node.checkVisibility({ visibilityProperty: true }))
+          .map((node) => ({
+            label: node.ariaLabel ?? node.textContent,
+            size: Math.min(node.offsetWidth, node.offsetHeight),
+          })),
       );
       expect(controls, stateName).not.toEqual([]);
       expect

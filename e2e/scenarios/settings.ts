@@ -22,6 +22,7 @@ export const SETTINGS_SCENARIOS: Record<string, Scenario> = {
     await app.tapControl(app.t('reset.open'));
     await inspectState('settings-reset');
     await app.tapControl(app.t('reset.confirm'));
+    await app.expectText(app.t('reset.done'));
     await inspectState('settings-reset-done');
     await app.tapControl(app.t('settings.reports'));
     await inspectState('reports-empty');
@@ -45,6 +46,7 @@ export const SETTINGS_SCENARIOS: Record<string, Scenario> = {
     await inspectState('report-discard');
     await app.tapControl(app.t('report.keepWriting'));
     await app.tapControl(app.t('report.send'));
+    await app.expectText(app.t('reportStatus.offline'));
     await inspectState('report-queued');
     await app.page.context().setOffline(false);
     await app.expectText(app.t('reportStatus.sent'));

@@ -22,6 +22,7 @@ export const STUDY_SCENARIOS: Record<string, Scenario> = {
       if (cardIndex === 5) await inspectState('flashcard-back');
       await app.tapControl(app.t(cardIndex === 7 || cardIndex === 8 ? 'grades.again' : 'grades.good'));
     }
+    await app.expectText(app.t('summary.title'));
     await inspectState('summary');
     await app.tapControl(app.t('summary.done'));
     await inspectState('chapter');
@@ -49,6 +50,7 @@ export const STUDY_SCENARIOS: Record<string, Scenario> = {
       await app.answerQuestion(true);
     }
     await app.tapControl(app.t('common.next'));
+    await app.expectText(app.t('summary.title'));
     await inspectState('summary-quiz');
     await app.tapLocator(app.page.getByTestId('missed-question'));
     await inspectState('summary-explanation');
@@ -72,6 +74,7 @@ export const STUDY_SCENARIOS: Record<string, Scenario> = {
     await app.openTab('Glossary');
     await inspectState('glossary');
     await app.page.getByRole('textbox').fill('墜落');
+    await app.page.getByTestId('results-for-墜落').waitFor();
     await inspectState('glossary-search');
     await app.tapControl('墜落制止用器具');
     await inspectState('glossary-card');
