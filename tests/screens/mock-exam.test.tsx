@@ -99,6 +99,16 @@ describe('a running mock', () => {
     expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledTimes(1);
   });
 
+  test('does not repeat the 5-minute announcement when a sheet opens', async () => {
+    await resumeApp(getTimeAtMinute(55));
+    await advanceTime(250);
+    jest.mocked(AccessibilityInfo.announceForAccessibility).mockClear();
+
+    await tapButtons('All questions');
+
+    expect(AccessibilityInfo.announceForAccessibility).not.toHaveBeenCalled();
+  });
+
   test('shows the current time on the start screen after leaving', async () => {
     await resumeApp(getTimeAtMinute(25));
     await tapButtons('Close', 'Leave for now');

@@ -15,8 +15,14 @@ import { usePalette } from '@/theme/ThemeProvider';
 const POLL_INTERVAL_MS = 250;
 const WARNING_SECONDS = 5 * 60;
 
+interface CountdownProps {
+  session: MockSession;
+  /** Omits the screen reader's announcement of the last minutes. */
+  isSilent?: boolean;
+}
+
 /** Holds the ticking state, so a tick re-renders this component alone. */
-export function Countdown({ session: { endsAt, lastObservedAt } }: { session: MockSession }) {
+export function Countdown({ session: { endsAt, lastObservedAt }, isSilent }: CountdownProps) {
   const { t } = useTranslation();
   const { getCurrentTime } = useServices();
   const { tones } = usePalette();
@@ -40,7 +46,7 @@ export function Countdown({ session: { endsAt, lastObservedAt } }: { session: Mo
     }, [endsAt, lastObservedAt, getCurrentTime]),
   );
 
-  useAnnouncement(isEnding ? t('mock.lastMinutes') : null);
+  useAnnouncement(isEnding && !isSilent ? t('mock.lastMinutes') : null);
 
   return (
     <View role="timer" accessible aria-label={t(isEnding ? 'mock.littleTimeLeft' : 'mock.timeLeft', { time })}>

@@ -27,7 +27,7 @@ export function MockRunSheet({ sheet, run, session, entries }: MockRunSheetProps
   const navigation = useNavigation();
   const runGuarded = useTapGuard();
   const closeSheet = () => run.showSheet(null);
-  const sheetProps = { titleAccessory: <Countdown session={session} />, onClose: closeSheet };
+  const sheetProps = { titleAccessory: <Countdown session={session} isSilent />, onClose: closeSheet };
   const cancelProps = { cancelLabel: t('mock.keepGoing'), onCancel: closeSheet };
   const unansweredCount = entries.filter((entry) => !isAnswered(entry)).length;
 
