@@ -1,3 +1,4 @@
+import { filterByChapter } from '@/content/catalog';
 import type { Question } from '@/domain/items';
 import { MOCK_QUESTION_COUNT, type MockSession } from '@/domain/mock-session';
 import { shuffleWithSeed } from '@/domain/shuffle';
@@ -30,7 +31,7 @@ export function drawQuestions(
     (left, right) => Number(recentIds.has(left.id)) - Number(recentIds.has(right.id)),
   );
   const chapterIds = [...new Set(questions.map(({ chapterId }) => chapterId))];
-  const candidatesByChapter = chapterIds.map((id) => candidates.filter(({ chapterId }) => chapterId === id));
+  const candidatesByChapter = chapterIds.map((chapterId) => filterByChapter(candidates, chapterId));
   const counts = allocateQuestionCounts(candidatesByChapter.map(({ length }) => length));
   const drawn = candidatesByChapter.flatMap((chapterCandidates, index) => chapterCandidates.slice(0, counts[index]));
   return shuffleWithSeed(ensureBothTypes(drawn, candidates), `${seed}:order`);

@@ -10,6 +10,8 @@ import { usePalette } from '@/theme/ThemeProvider';
 import { SPACING } from '@/theme/tokens';
 import { FONT_FAMILIES } from '@/theme/typography';
 
+import { calculateOutcome } from '../mock-scoring';
+
 const MAX_POINT_COUNT = 7;
 const CHART_HEIGHT = 112;
 const POINT_RADIUS = 14;
@@ -65,7 +67,7 @@ export function TrendChart({ sessions }: { sessions: readonly MockSession[] }) {
                 cx={getX(index)}
                 cy={getY(score)}
                 r={POINT_RADIUS}
-                fill={score >= PASS_SCORE ? tones.success.text : tones.muted.text}
+                fill={calculateOutcome(score).isPass ? tones.success.text : tones.muted.text}
               />
               <SvgText
                 x={getX(index)}
